@@ -1,0 +1,10 @@
+module.exports = (api) => {
+  api.cache(true);
+  return {
+    presets: ["babel-preset-expo"],
+    env: {
+      // Rewrites Paper's barrel import so that unused components stay out of the bundle.
+      production: { plugins: ["react-native-paper/babel"] },
+    },
+  };
+};
