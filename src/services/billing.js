@@ -1,4 +1,4 @@
-export const PRO_PRODUCT_ID = "fairfall_pro";
+const PRO_PRODUCT_ID = "fairfall_pro";
 
 /** A failed store call. `reason` is "unreachable" or "refused". */
 export class BillingError extends Error {
@@ -9,13 +9,20 @@ export class BillingError extends Error {
   }
 }
 
-const convertToBillingError = (error) => {
-  if (error instanceof BillingError) {
-    return error;
-  }
-  const reason = error.code === "ERR_STORE_REFUSED" ? "refused" : "unreachable";
-  return new BillingError(reason, { cause: error });
-};
+const hasState = (purchases, state) =>
+  purchases.some((purchase) => purchase.state === state);
+
+// StoreKit redelivers a revoked transaction at every launch until it is finished.
+const needsAcknowledgement = ({ state, isAcknowledged }) =>
+  !isAcknowledged && (state === "purchased" || state === "revoked");
+
+// A failure does not affect ownership, and the next check retries it.
+const acknowledgePurchases = (store, purchases) =>
+  Promise.allSettled(
+    purchases
+      .filter(needsAcknowledgement)
+      .map(({ token }) => store.acknowledgePurchase(token)),
+  );
 
 const getProPrice = async (store) => {
   const price = await store.getPrice(PRO_PRODUCT_ID);
@@ -25,53 +32,64 @@ const getProPrice = async (store) => {
   return price;
 };
 
-/** Returns the state of each Pro purchase, after acknowledging the paid ones. */
-const processPurchases = async (store) => {
-  const purchases = await store.getPurchases(PRO_PRODUCT_ID);
-  // A paid purchase is owned even if acknowledging it fails: the next check retries.
-  await Promise.allSettled(
-    purchases
-      .filter(
-        ({ state, isAcknowledged }) => state === "purchased" && !isAcknowledged,
-      )
-      .map(({ token }) => store.acknowledgePurchase(token)),
-  );
-  return purchases.map(({ state }) => state);
-};
+// A price lookup is the only store request that needs the network and never prompts.
+const assertStoreReachable = getProPrice;
 
-const checkProOwnership = async (store) => {
-  const states = await processPurchases(store);
-  if (states.includes("purchased")) {
+const checkCachedOwnership = async (store) => {
+  const purchases = await store.getPurchases(PRO_PRODUCT_ID);
+  await acknowledgePurchases(store, purchases);
+  if (hasState(purchases, "purchased")) {
     return "owned";
   }
-  if (states.includes("unverified")) {
+  if (hasState(purchases, "unverified")) {
     throw new BillingError("refused");
   }
-  // Purchases come from an on-device cache that can be empty while offline, so
-  // "none" also requires a successful request to the store.
-  await store.getPrice(PRO_PRODUCT_ID);
   return "none";
 };
 
-const buyPro = async (store) => {
-  const outcome = await store.requestPurchase(PRO_PRODUCT_ID);
-  if (outcome === "cancelled" || outcome === "pending") {
-    return outcome;
-  }
-  // Google Play also answers "alreadyOwned" for a purchase that is still unpaid.
-  const states = await processPurchases(store);
-  if (states.includes("purchased")) {
+const checkProOwnership = async (store) => {
+  if ((await checkCachedOwnership(store)) === "owned") {
     return "owned";
   }
-  if (states.includes("pending")) {
+  // An owner's cache can be empty while offline, so "none" needs a reachable
+  // store. The second read detects a purchase completed during that request.
+  await assertStoreReachable(store);
+  return checkCachedOwnership(store);
+};
+
+const completePurchase = async (store, purchases) => {
+  await acknowledgePurchases(store, purchases);
+  if (hasState(purchases, "purchased")) {
+    return "owned";
+  }
+  if (hasState(purchases, "pending")) {
     return "pending";
   }
   throw new BillingError("refused");
 };
 
+const buyPro = async (store) => {
+  const { outcome, purchases } = await store.requestPurchase(PRO_PRODUCT_ID);
+  switch (outcome) {
+    case "completed":
+      return completePurchase(store, purchases);
+    case "alreadyOwned":
+      return completePurchase(store, await store.getPurchases(PRO_PRODUCT_ID));
+    case "cancelled":
+    case "pending":
+      return outcome;
+    default:
+      throw new BillingError("refused");
+  }
+};
+
 const restorePro = async (store) => {
-  const outcome = await store.syncPurchases();
-  return outcome === "cancelled" ? outcome : checkProOwnership(store);
+  if ((await store.syncPurchases()) === "cancelled") {
+    // AppStore.sync() also reports a network failure as a cancellation.
+    await assertStoreReachable(store);
+    return "cancelled";
+  }
+  return checkProOwnership(store);
 };
 
 /**
@@ -87,7 +105,9 @@ export const createBilling = (nativeModule) => {
     try {
       return await operation(nativeModule);
     } catch (error) {
-      throw convertToBillingError(error);
+      throw error instanceof BillingError
+        ? error
+        : new BillingError("unreachable", { cause: error });
     }
   };
 
