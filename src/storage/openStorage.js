@@ -1,0 +1,33 @@
+import { STATE_KEYS } from "../config/stateKeys";
+import { createEntitlement } from "../domain/entitlement";
+import { createDatabase } from "./database";
+import { migrateDatabase } from "./migrations";
+import { recordResult } from "./recordResult";
+import { createResultRepository } from "./resultRepository";
+import { loadStateRepository } from "./stateRepository";
+
+/**
+ * Configures and migrates an expo-sqlite `connection` and returns the
+ * repositories. On the first run it records `now` as the start of the trial.
+ */
+export const openStorage = async (connection, now) => {
+  await connection.execAsync(
+    "PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;",
+  );
+  const database = createDatabase(connection);
+  await migrateDatabase(database);
+
+  const state = await loadStateRepository(database);
+  if (!state.getValue(STATE_KEYS.entitlement)) {
+    await state.saveValue(STATE_KEYS.entitlement, createEntitlement(now));
+  }
+
+  const results = createResultRepository(database);
+  return {
+    database,
+    state,
+    results,
+    recordResult: (request) =>
+      recordResult({ database, results, state }, request),
+  };
+};
