@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { useShareResult } from "../../context/ShareContext";
+import { useSpeech } from "../../context/SpeechContext";
+import AppChip from "../common/AppChip";
+
+/** Speak, Share and Fairness. They are disabled while `result` is null. */
+const ResultActions = ({ result, variant = "hero" }) => {
+  const navigation = useNavigation();
+  const shareResult = useShareResult();
+  const { spokenText, speakText, stopSpeech } = useSpeech();
+  const isSpeaking = result !== null && spokenText === result.summary;
+  const chipProps = {
+    variant,
+    disabled: result === null,
+    style: styles.action,
+  };
+
+  return (
+    <View style={styles.row}>
+      <AppChip
+        {...chipProps}
+        label={isSpeaking ? "Stop" : "Speak"}
+        icon={isSpeaking ? "stop" : "volume-high"}
+        onPress={isSpeaking ? stopSpeech : () => speakText(result.summary)}
+      />
+      <AppChip
+        {...chipProps}
+        label="Share"
+        icon="share-variant"
+        onPress={() => shareResult(result)}
+      />
+      <AppChip
+        {...chipProps}
+        label="Fairness"
+        icon="shield-check-outline"
+        onPress={() =>
+          navigation.navigate("FairnessLab", { resultId: result.id })
+        }
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignSelf: "stretch", gap: 6 },
+  action: { flexGrow: 1, flexShrink: 1 },
+});
+
+export default ResultActions;

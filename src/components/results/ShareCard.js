@@ -1,0 +1,69 @@
+import { StyleSheet, View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
+import { SPACING } from "../../config/layout";
+import { LIGHT_THEME } from "../../config/theme";
+import { countListedNames } from "../../domain/resultDescription";
+import { formatDateTime } from "../../domain/time";
+import AppText from "../common/AppText";
+import BrandMark from "../common/BrandMark";
+import ResultView from "./ResultView";
+
+const BASE_WIDTH = 420;
+const EXTRA_COLUMN_WIDTH = 260;
+const NAMES_PER_COLUMN = 50;
+
+/** Long lists get a wider card with more columns instead of a very tall one. */
+const getCardWidth = (result) => {
+  const columnCount = Math.ceil(
+    Math.max(countListedNames(result), 1) / NAMES_PER_COLUMN,
+  );
+  return BASE_WIDTH + (columnCount - 1) * EXTRA_COLUMN_WIDTH;
+};
+
+/**
+ * The shared image, always in the light theme. `onReady` fires once the mark has
+ * loaded, which happens after the card's layout.
+ */
+const ShareCard = ({ ref, result, onReady }) => {
+  const width = getCardWidth(result);
+  return (
+    <ThemeProvider theme={LIGHT_THEME}>
+      <View
+        ref={ref}
+        testID="share-card"
+        collapsable={false}
+        style={[styles.card, { width }]}
+      >
+        <View style={styles.header}>
+          <BrandMark size={44} onLoadEnd={onReady} />
+          <View style={styles.headerText}>
+            <AppText variant="heading">Fairfall</AppText>
+            <AppText variant="caption" tone="secondaryText">
+              {formatDateTime(result.createdAt)}
+            </AppText>
+          </View>
+        </View>
+        <ResultView
+          result={result}
+          isShareCard
+          width={width - 2 * SPACING.lg}
+        />
+        <AppText variant="caption" tone="secondaryText" align="center">
+          Drawn with cryptographic randomness
+        </AppText>
+      </View>
+    </ThemeProvider>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    backgroundColor: LIGHT_THEME.colors.background,
+  },
+  header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  headerText: { flex: 1 },
+});
+
+export default ShareCard;

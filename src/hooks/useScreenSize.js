@@ -1,0 +1,17 @@
+import { useWindowDimensions } from "react-native";
+import { MAX_CONTENT_WIDTH, SPACING } from "../config/layout";
+
+const SHORT_SCREEN_HEIGHT = 700;
+const NARROW_SCREEN_WIDTH = 360;
+const LARGE_FONT_SCALE = 1.4;
+
+/** `contentWidth` is the width of a card: the content column without its padding. */
+export const useScreenSize = () => {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    contentWidth: Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg,
+    isShort: height < SHORT_SCREEN_HEIGHT,
+    isNarrow: width < NARROW_SCREEN_WIDTH,
+    hasLargeText: fontScale >= LARGE_FONT_SCALE,
+  };
+};

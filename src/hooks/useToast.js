@@ -1,0 +1,42 @@
+import { useMemo } from "react";
+import Toast from "react-native-toast-message";
+import { useServices } from "../context/ServicesContext";
+
+export const SAVE_ERROR_MESSAGE =
+  "Couldn't save that. Check your free storage and try again.";
+
+const VISIBLE_MS = 4000;
+const VISIBLE_WITH_UNDO_MS = 8000;
+
+/** Toasts that are also announced to the screen reader. */
+export const useToast = () => {
+  const { announcer } = useServices();
+
+  return useMemo(() => {
+    const showToast = (type, message, onUndo) => {
+      Toast.show({
+        type,
+        text1: message,
+        props: { onUndo },
+        visibilityTime: onUndo ? VISIBLE_WITH_UNDO_MS : VISIBLE_MS,
+      });
+      announcer.announceMessage(message);
+    };
+
+    const showInfo = (message, onUndo) => showToast("info", message, onUndo);
+    const showError = (message) => showToast("error", message);
+
+    /** Resolves to whether `write()` succeeded, and shows a toast if it did not. */
+    const attemptWrite = async (write) => {
+      try {
+        await write();
+        return true;
+      } catch {
+        showError(SAVE_ERROR_MESSAGE);
+        return false;
+      }
+    };
+
+    return { showInfo, showError, hideToast: Toast.hide, attemptWrite };
+  }, [announcer]);
+};

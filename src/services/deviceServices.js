@@ -1,0 +1,23 @@
+import { getRandomValues } from "expo-crypto";
+import * as Speech from "expo-speech";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { createAnnouncer } from "./announcer";
+import { playHaptic } from "./haptics";
+import { createRandomByteReader } from "./randomBytes";
+import { shareView } from "./share";
+import { createSpeech } from "./speech";
+
+/**
+ * The services that the production and dev entry points have in common. Each
+ * adds `openDatabase`, `billing` and `adBanner`.
+ */
+export const createDeviceServices = () => ({
+  // expo-crypto's getRandomBytes falls back to Math.random in development builds.
+  readRandomBytes: createRandomByteReader(getRandomValues),
+  speech: createSpeech(Speech),
+  announcer: createAnnouncer(),
+  shareView,
+  playHaptic,
+  hideSplashScreen,
+  getNow: () => new Date(),
+});
