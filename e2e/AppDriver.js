@@ -1,0 +1,72 @@
+import { expect } from "@playwright/test";
+
+/** Drives the browser preview through the labels that a user sees or hears. */
+export class AppDriver {
+  constructor(page) {
+    this.page = page;
+  }
+
+  async openScenario(scenario = "pro") {
+    await this.page.goto(`/?scenario=${scenario}`);
+    await expect(this.page.getByTestId("tab-Ladder")).toBeVisible();
+  }
+
+  getButton(name) {
+    return this.page.getByRole("button", { name, exact: true });
+  }
+
+  getField(name) {
+    return this.page.getByRole("textbox", { name, exact: true });
+  }
+
+  /** Visible text, excluding its copy in the live region and on inactive tabs. */
+  getText(text) {
+    return this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator(':not([aria-live], [aria-hidden="true"] *)'))
+      .filter({ visible: true });
+  }
+
+  async openTab(name) {
+    await this.page.getByRole("tab", { name }).click();
+  }
+
+  async pressButton(name, pressCount = 1) {
+    for (let index = 0; index < pressCount; index += 1) {
+      await this.getButton(name).click();
+    }
+  }
+
+  async selectOption(name) {
+    await this.page.getByRole("radio", { name, exact: true }).click();
+  }
+
+  async toggleSwitch(name) {
+    await this.page.getByRole("switch", { name }).click();
+  }
+
+  /** `title` is "Players" or "Prizes". */
+  async fillLadderColumn(title, entries) {
+    await this.pressButton(`Edit ${title.toLowerCase()} as a list`);
+    await this.getField(`${title}, one per line`).fill(entries.join("\n"));
+    await this.pressButton("Done");
+  }
+
+  async fillNameList(names) {
+    await this.pressButton(/^(Add|Edit) names/);
+    await this.getField("Names, one per line").fill(names.join("\n"));
+    await this.pressButton("Done");
+  }
+
+  /** Presses Share and returns the PNG. Headless Chromium has no share sheet of its own. */
+  async shareImage() {
+    await this.page.evaluate(() => {
+      window.sharedUrl = new Promise((resolve) => {
+        navigator.share = async ({ url }) => resolve(url);
+      });
+    });
+    await this.pressButton("Share");
+    const dataUrl = await this.page.evaluate(() => window.sharedUrl);
+    return Buffer.from(dataUrl.split(",")[1], "base64");
+  }
+}

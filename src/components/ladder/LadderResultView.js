@@ -1,0 +1,100 @@
+import { MIN_TOUCH_SIZE, SPACING } from "../../config/layout";
+import {
+  findOutlierIndex,
+  formatAssignment,
+  listAssignments,
+} from "../../domain/ladder";
+import {
+  createPlayback,
+  isPlaybackFinished,
+} from "../../domain/ladderPlayback";
+import ResultActions from "../results/ResultActions";
+import AssignmentList, { getAssignmentListHeight } from "./AssignmentList";
+import LadderBoard from "./LadderBoard";
+import LadderHeadline, { LADDER_HEADLINE_HEIGHT } from "./LadderHeadline";
+import PlaybackStatus from "./PlaybackStatus";
+
+const HEADLINE_SPACE = LADDER_HEADLINE_HEIGHT + SPACING.md;
+const ACTIONS_SPACE = MIN_TOUCH_SIZE + SPACING.md;
+
+/** A finished board gives up height to the list, down to a size at which its paths stay clear. */
+const getBoardHeight = ({
+  viewportHeight,
+  playerCount,
+  isFinished,
+  hasHeadline,
+}) => {
+  const [minHeight, preferredHeight] =
+    playerCount > 6 ? [300, 420] : [230, 280];
+  const playingHeight = Math.max(minHeight, viewportHeight - HEADLINE_SPACE);
+  if (!isFinished) {
+    return playingHeight;
+  }
+  const heightBelow =
+    getAssignmentListHeight(playerCount) +
+    SPACING.md +
+    ACTIONS_SPACE +
+    (hasHeadline ? HEADLINE_SPACE : 0);
+  return Math.max(
+    Math.min(preferredHeight, playingHeight),
+    viewportHeight - heightBelow,
+  );
+};
+
+/** The board, with the status while it plays and the full mapping once finished. */
+const LadderResultView = ({
+  result,
+  playback = createPlayback({
+    playerCount: result.payload.players.length,
+    mode: "instant",
+  }),
+  width,
+  viewportHeight = 520,
+  isShareCard = false,
+  onSelectPlayer,
+}) => {
+  const assignments = listAssignments(result.payload);
+  const playerCount = assignments.length;
+  const isFinished = isPlaybackFinished(playback);
+  const outlierIndex = findOutlierIndex(assignments);
+  const hasHeadline = outlierIndex !== -1;
+
+  return (
+    <>
+      <LadderBoard
+        payload={result.payload}
+        playback={playback}
+        width={width}
+        height={getBoardHeight({
+          viewportHeight,
+          playerCount,
+          isFinished,
+          hasHeadline,
+        })}
+        onSelectPlayer={onSelectPlayer}
+      />
+      {isFinished ? (
+        <>
+          {hasHeadline && (
+            <LadderHeadline
+              overline={`A 1 in ${playerCount} chance`}
+              title={formatAssignment(assignments[outlierIndex])}
+            />
+          )}
+          <AssignmentList
+            assignments={assignments}
+            activePlayer={playback.activePlayer}
+            outlierIndex={outlierIndex}
+            showsReplayIcon={!isShareCard}
+            onSelectPlayer={onSelectPlayer}
+          />
+          {!isShareCard && <ResultActions result={result} variant="outlined" />}
+        </>
+      ) : (
+        <PlaybackStatus playback={playback} assignments={assignments} />
+      )}
+    </>
+  );
+};
+
+export default LadderResultView;

@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent, useRef } from "react";
+import { describeAssignment, listAssignments } from "../domain/ladder";
+import { useResultFeedback } from "./useResultFeedback";
+
+/** Announces each reveal once. Auto-speak starts with the last one. */
+export const useLadderFeedback = (result, revealedPlayers) => {
+  const { presentStep, presentResult } = useResultFeedback();
+  const presentedCountRef = useRef(0);
+
+  const presentNewReveals = useEffectEvent(() => {
+    const assignments = listAssignments(result.payload);
+    const announcement = revealedPlayers
+      .slice(presentedCountRef.current)
+      .map((playerIndex) => describeAssignment(assignments[playerIndex]))
+      .join(". ");
+    presentedCountRef.current = revealedPlayers.length;
+    if (revealedPlayers.length === assignments.length) {
+      presentResult(result, announcement);
+    } else {
+      presentStep(announcement);
+    }
+  });
+
+  const revealedCount = revealedPlayers.length;
+  useEffect(() => {
+    if (revealedCount > presentedCountRef.current) {
+      presentNewReveals();
+    }
+  }, [revealedCount]);
+};

@@ -1,0 +1,42 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useMemo } from "react";
+import { useTheme } from "react-native-paper";
+import { useSettings } from "../context/SettingsContext";
+import ToolTabs from "./ToolTabs";
+
+const Stack = createNativeStackNavigator();
+
+const createNavigationTheme = ({ dark, colors }) => ({
+  ...DefaultTheme,
+  dark,
+  colors: {
+    primary: colors.primary,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.border,
+    notification: colors.error,
+  },
+});
+
+const RootNavigator = () => {
+  const theme = useTheme();
+  const { isMotionReduced } = useSettings();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? "none" : "default",
+        }}
+      >
+        <Stack.Screen name="Tools" component={ToolTabs} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { TOOL_DISPLAY } from "../config/tools";
+import LadderScreen from "../screens/LadderScreen";
+import ToolTabBar from "./ToolTabBar";
+
+const Tab = createBottomTabNavigator();
+
+const renderTabBar = (props) => <ToolTabBar {...props} />;
+
+const ToolTabs = () => (
+  <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Screen
+      name="Ladder"
+      component={LadderScreen}
+      options={{ icon: TOOL_DISPLAY.ladder.icon }}
+    />
+  </Tab.Navigator>
+);
+
+export default ToolTabs;
