@@ -6,15 +6,19 @@ const MIN_SLOT_WIDTH = 45;
 const MAX_COLUMN_PITCH = 140;
 const STAGGER_GAP = 5;
 /** Room between neighboring slots, through which a staggered column's line passes. */
-const SLOT_GAP = { inline: 3, staggered: 7 };
+const STAGGERED_SLOT_GAP = 7;
 
 const getElementSizes = (isStaggered, columnPitch) => {
   if (isStaggered) {
-    return { badgeSize: 27, prizeHeight: 28 };
+    return {
+      slotWidth: 2 * columnPitch - STAGGERED_SLOT_GAP,
+      badgeSize: 27,
+      prizeHeight: 28,
+    };
   }
-  return columnPitch >= 100
-    ? { badgeSize: 44, prizeHeight: 42 }
-    : { badgeSize: 36, prizeHeight: 36 };
+  return columnPitch >= 75
+    ? { slotWidth: columnPitch - 10, badgeSize: 42, prizeHeight: 40 }
+    : { slotWidth: columnPitch - 3, badgeSize: 36, prizeHeight: 36 };
 };
 
 /**
@@ -24,12 +28,12 @@ const getElementSizes = (isStaggered, columnPitch) => {
 export const getLadderLayout = (columnCount, width, height) => {
   const isStaggered = width / columnCount < MIN_SLOT_WIDTH;
   const columnPitch = isStaggered
-    ? (width + SLOT_GAP.staggered) / (columnCount + 1)
+    ? (width + STAGGERED_SLOT_GAP) / (columnCount + 1)
     : Math.min(width / columnCount, MAX_COLUMN_PITCH);
-  const slotWidth = isStaggered
-    ? 2 * columnPitch - SLOT_GAP.staggered
-    : columnPitch - SLOT_GAP.inline;
-  const { badgeSize, prizeHeight } = getElementSizes(isStaggered, columnPitch);
+  const { slotWidth, badgeSize, prizeHeight } = getElementSizes(
+    isStaggered,
+    columnPitch,
+  );
   const playerHeight = PLAYER_LABEL_HEIGHT + badgeSize;
   const playerOffset = isStaggered ? playerHeight + 2 : 0;
   const prizeOffset = isStaggered ? prizeHeight + STAGGER_GAP : 0;

@@ -1,14 +1,23 @@
 import { useRef } from "react";
+import { isPlaybackFinished } from "../../domain/ladderPlayback";
 import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { useScreenSize } from "../../hooks/useScreenSize";
+import ScreenFooter from "../common/ScreenFooter";
 import ScrollBody from "../common/ScrollBody";
+import ResultActions from "../results/ResultActions";
 import LadderResultView from "./LadderResultView";
 
-/** A screen body that fits the ladder to its viewport and sends taps to the playback. */
+/**
+ * A screen body that fits the ladder to its viewport and sends taps to the
+ * playback. The result's actions are pinned, except on a short screen.
+ */
 const InteractiveLadder = ({ result, playback, dispatch }) => {
-  const { contentWidth } = useScreenSize();
+  const { contentWidth, isShort } = useScreenSize();
   const [viewport, handleLayout] = useLayoutSize();
   const bodyRef = useRef(null);
+  const actions = isPlaybackFinished(playback) && (
+    <ResultActions result={result} variant="outlined" />
+  );
 
   const handleSelectPlayer = (playerIndex) => {
     dispatch({ type: "playerSelected", playerIndex });
@@ -16,15 +25,19 @@ const InteractiveLadder = ({ result, playback, dispatch }) => {
   };
 
   return (
-    <ScrollBody ref={bodyRef} onLayout={handleLayout}>
-      <LadderResultView
-        result={result}
-        playback={playback}
-        width={contentWidth}
-        viewportHeight={viewport?.height}
-        onSelectPlayer={handleSelectPlayer}
-      />
-    </ScrollBody>
+    <>
+      <ScrollBody ref={bodyRef} onLayout={handleLayout}>
+        <LadderResultView
+          result={result}
+          playback={playback}
+          width={contentWidth}
+          viewportHeight={viewport?.height ?? 0}
+          onSelectPlayer={handleSelectPlayer}
+        />
+        {isShort && actions}
+      </ScrollBody>
+      {!isShort && actions && <ScreenFooter>{actions}</ScreenFooter>}
+    </>
   );
 };
 

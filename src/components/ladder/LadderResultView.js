@@ -1,4 +1,4 @@
-import { MIN_TOUCH_SIZE, SPACING } from "../../config/layout";
+import { SPACING } from "../../config/layout";
 import {
   findOutlierIndex,
   formatAssignment,
@@ -8,14 +8,13 @@ import {
   createPlayback,
   isPlaybackFinished,
 } from "../../domain/ladderPlayback";
-import ResultActions from "../results/ResultActions";
 import AssignmentList, { getAssignmentListHeight } from "./AssignmentList";
 import LadderBoard from "./LadderBoard";
 import LadderHeadline, { LADDER_HEADLINE_HEIGHT } from "./LadderHeadline";
 import PlaybackStatus from "./PlaybackStatus";
 
 const HEADLINE_SPACE = LADDER_HEADLINE_HEIGHT + SPACING.md;
-const ACTIONS_SPACE = MIN_TOUCH_SIZE + SPACING.md;
+const SHARE_BOARD_HEIGHT = 420;
 
 /** A finished board gives up height to the list, down to a size at which its paths stay clear. */
 const getBoardHeight = ({
@@ -33,7 +32,6 @@ const getBoardHeight = ({
   const heightBelow =
     getAssignmentListHeight(playerCount) +
     SPACING.md +
-    ACTIONS_SPACE +
     (hasHeadline ? HEADLINE_SPACE : 0);
   return Math.max(
     Math.min(preferredHeight, playingHeight),
@@ -49,7 +47,7 @@ const LadderResultView = ({
     mode: "instant",
   }),
   width,
-  viewportHeight = 520,
+  viewportHeight,
   isShareCard = false,
   onSelectPlayer,
 }) => {
@@ -65,12 +63,16 @@ const LadderResultView = ({
         payload={result.payload}
         playback={playback}
         width={width}
-        height={getBoardHeight({
-          viewportHeight,
-          playerCount,
-          isFinished,
-          hasHeadline,
-        })}
+        height={
+          isShareCard
+            ? SHARE_BOARD_HEIGHT
+            : getBoardHeight({
+                viewportHeight,
+                playerCount,
+                isFinished,
+                hasHeadline,
+              })
+        }
         onSelectPlayer={onSelectPlayer}
       />
       {isFinished ? (
@@ -88,7 +90,6 @@ const LadderResultView = ({
             showsReplayIcon={!isShareCard}
             onSelectPlayer={onSelectPlayer}
           />
-          {!isShareCard && <ResultActions result={result} variant="outlined" />}
         </>
       ) : (
         <PlaybackStatus playback={playback} assignments={assignments} />
