@@ -5,6 +5,7 @@ const HERO_COLORS = {
   onHero: "#ffffff",
   onHeroVariant: "#ede9fe",
   heroControl: "rgba(30, 16, 90, 0.28)",
+  heroAccent: "#fde68a",
 };
 
 export const LIGHT_COLORS = {
@@ -85,4 +86,18 @@ export const DARK_COLORS = {
     "#cbd5e1",
   ],
   onPlayer: "#14123a",
+};
+
+/** Illustrations sit on the hero gradient, so they are the same in both themes. */
+export const DIE_COLORS = {
+  face: "#ffffff",
+  facet: "#c7d2fe",
+  edge: "#818cf8",
+  ink: "#312e81",
+  shadow: "rgba(30, 16, 90, 0.25)",
+};
+
+export const COIN_COLORS = {
+  H: { highlight: "#fde68a", base: "#f59e0b", rim: "#b45309", ink: "#92400e" },
+  T: { highlight: "#ffffff", base: "#b6c2d4", rim: "#64748b", ink: "#334155" },
 };

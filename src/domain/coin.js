@@ -33,3 +33,7 @@ export const getCoinState = ({ tallyH, tallyT, streakFace, streakLen }) => ({
 
 export const summarizeCoin = ({ face }) =>
   `Flipped a coin: ${COIN_FACE_NAMES[face]}.`;
+
+/** "Heads ×3". */
+export const formatStreak = ({ streakFace, streakLen }) =>
+  `${COIN_FACE_NAMES[streakFace]} ×${streakLen}`;

@@ -1,5 +1,6 @@
 import { flipCoin, getCoinState, summarizeCoin } from "./coin";
-import { rollDice, summarizeDice } from "./dice";
+import { rollDice } from "./dice";
+import { summarizeDice } from "./diceText";
 import { generateLadder, summarizeLadder } from "./ladder";
 import { drawNames, getNamePoolState, summarizeNames } from "./names";
 import { pickNumbers, summarizeNumbers } from "./numbers";

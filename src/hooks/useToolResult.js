@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useState } from "react";
+import { useServices } from "../context/ServicesContext";
 import { useSettings } from "../context/SettingsContext";
 import { useCommittedValue } from "./useCommittedValue";
 import { useResultFeedback } from "./useResultFeedback";
+import { useToast } from "./useToast";
 import { useToolRunner } from "./useToolRunner";
 
 const NO_RESULT = { result: null, isAnimating: false, inputError: null };
@@ -21,6 +23,8 @@ const useFrozenValue = (value, isFrozen) => {
  * record under `stateKey`, lags until the reveal so that it gives nothing away.
  */
 export const useToolResult = (tool, { animationMs, stateKey }) => {
+  const { database, state } = useServices().storage;
+  const { showInfo, attemptWrite } = useToast();
   const saveResult = useToolRunner(tool, stateKey);
   const { isMotionReduced } = useSettings();
   const { presentResult } = useResultFeedback();
@@ -66,8 +70,33 @@ export const useToolResult = (tool, { animationMs, stateKey }) => {
     }
   };
 
+  const clearInputError = () =>
+    setDisplay((current) => ({ ...current, inputError: null }));
+
   const clearResult = () =>
     setDisplay((current) => ({ ...current, ...NO_RESULT }));
 
-  return { ...display, toolState, runTool, clearResult };
+  /** Deletes the tool's state and offers Undo in a toast that says `message`. */
+  const resetToolState = (message) =>
+    attemptWrite(async () => {
+      const deletedState = await database.runDeletion((transaction) =>
+        state.deleteValue(transaction, stateKey),
+      );
+      clearResult();
+      // The second tap of a double tap finds nothing, and must not replace the Undo.
+      if (deletedState) {
+        showInfo(message, () =>
+          attemptWrite(() => state.saveValue(stateKey, deletedState)),
+        );
+      }
+    });
+
+  return {
+    ...display,
+    toolState,
+    runTool,
+    clearResult,
+    clearInputError,
+    resetToolState,
+  };
 };

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { TOOL_DISPLAY } from "../config/tools";
+import CoinScreen from "../screens/CoinScreen";
+import DiceScreen from "../screens/DiceScreen";
 import LadderScreen from "../screens/LadderScreen";
 import ToolTabBar from "./ToolTabBar";
 
@@ -9,6 +11,16 @@ const renderTabBar = (props) => <ToolTabBar {...props} />;
 
 const ToolTabs = () => (
   <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Screen
+      name="Dice"
+      component={DiceScreen}
+      options={{ icon: TOOL_DISPLAY.dice.icon }}
+    />
+    <Tab.Screen
+      name="Coin"
+      component={CoinScreen}
+      options={{ icon: TOOL_DISPLAY.coin.icon }}
+    />
     <Tab.Screen
       name="Ladder"
       component={LadderScreen}

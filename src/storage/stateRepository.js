@@ -22,9 +22,11 @@ export const loadStateRepository = async (database) => {
   const mergeValue = (transaction, key, changes) =>
     writeValue(transaction, key, { ...getValue(key), ...changes });
 
+  /** Resolves to the deleted value, or undefined. */
   const deleteValue = async ({ connection, onCommit }, key) => {
     await connection.runAsync("DELETE FROM app_state WHERE key = ?", [key]);
     onCommit(() => values.delete(key));
+    return getValue(key);
   };
 
   /** `writeValue` in a transaction of its own. */

@@ -4,6 +4,8 @@ import AppIconButton from "./AppIconButton";
 import ControlLabel from "./ControlLabel";
 import { getLockedLabel } from "./lockedLabel";
 
+const LONG_PRESS_STEP_COUNT = 10;
+
 /** With `onLockedPress`, the increase button becomes a lock at `max` and calls it. */
 const Stepper = ({
   label,
@@ -18,10 +20,16 @@ const Stepper = ({
 }) => {
   const { announcer } = useServices();
 
-  const handleStep = (offset) => {
-    onChange(value + offset);
-    announcer.announceMessage(formatValue(value + offset));
+  const changeBy = (offset) => {
+    const newValue = Math.min(max, Math.max(min, value + offset));
+    onChange(newValue);
+    announcer.announceMessage(formatValue(newValue));
   };
+
+  const getStepProps = (offset) => ({
+    onPress: () => changeBy(offset),
+    onLongPress: () => changeBy(offset * LONG_PRESS_STEP_COUNT),
+  });
 
   const increaseProps =
     value >= max && onLockedPress
@@ -36,7 +44,7 @@ const Stepper = ({
           icon: "plus",
           label: `Increase ${label}`,
           disabled: value >= max,
-          onPress: () => handleStep(step),
+          ...getStepProps(step),
         };
 
   return (
@@ -46,7 +54,7 @@ const Stepper = ({
         icon="minus"
         label={`Decrease ${label}`}
         disabled={value <= min}
-        onPress={() => handleStep(-step)}
+        {...getStepProps(-step)}
       />
       <ControlLabel
         variant="heading"

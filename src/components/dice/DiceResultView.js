@@ -1,0 +1,124 @@
+import { StyleSheet } from "react-native";
+import { hasDiceOptions } from "../../domain/dice";
+import {
+  formatDiceBreakdown,
+  formatDiceNotation,
+  formatDiceTotal,
+} from "../../domain/diceText";
+import { useScreenSize } from "../../hooks/useScreenSize";
+import AppText from "../common/AppText";
+import PopIn from "../common/PopIn";
+import HeroPrompt from "../results/HeroPrompt";
+import IllustrationArea from "../results/IllustrationArea";
+import ResultHero from "../results/ResultHero";
+import ResultText from "../results/ResultText";
+import DiceTray from "./DiceTray";
+
+const SIZES = {
+  regular: {
+    totalFontSize: 64,
+    totalHeight: 76,
+    breakdownVariant: "body",
+    lineHeight: 21,
+    minTrayHeight: 150,
+  },
+  short: {
+    totalFontSize: 40,
+    totalHeight: 47,
+    breakdownVariant: "caption",
+    lineHeight: 18,
+    minTrayHeight: 44,
+  },
+};
+const SHARE_TRAY_HEIGHT = 250;
+const MAX_TRAY_HEIGHT = 440;
+
+/**
+ * A roll, or the dice of `input` at rest while `result` is null. The Dice tab also
+ * passes `rollNumber`, `captionButton` and `onRoll`.
+ */
+const DiceResultView = ({
+  result,
+  input,
+  rollNumber,
+  isAnimating = false,
+  isShareCard = false,
+  captionButton,
+  onRoll,
+}) => {
+  const { isShort } = useScreenSize();
+  const sizes = isShort && !isShareCard ? SIZES.short : SIZES.regular;
+  const dice = result?.payload ?? input;
+  const revealedResult = isAnimating ? null : result;
+  const notation = formatDiceNotation(dice);
+  // Reserving the breakdown's lines keeps the dice from resizing at the reveal.
+  const breakdownLineCount = dice.count > 8 ? 2 : 1;
+
+  return (
+    <ResultHero
+      caption={
+        result && rollNumber ? `${notation} · Roll ${rollNumber}` : notation
+      }
+      captionButton={captionButton}
+      revealedResult={revealedResult}
+      isShareCard={isShareCard}
+    >
+      <IllustrationArea
+        label={onRoll ? "Roll the dice" : result.summary}
+        minHeight={isShareCard ? SHARE_TRAY_HEIGHT : sizes.minTrayHeight}
+        maxHeight={MAX_TRAY_HEIGHT}
+        onPress={onRoll}
+        renderContent={(area) => (
+          <DiceTray
+            sides={dice.sides}
+            count={dice.count}
+            result={result}
+            area={area}
+            isAnimating={isAnimating}
+          />
+        )}
+      />
+      <PopIn
+        runKey={rollNumber && revealedResult ? result.id : null}
+        style={[
+          styles.outcome,
+          {
+            minHeight:
+              sizes.totalHeight + breakdownLineCount * sizes.lineHeight,
+          },
+        ]}
+      >
+        {!result && (
+          <HeroPrompt
+            title="Ready to roll"
+            description="Tap the dice or press Roll"
+          />
+        )}
+        {revealedResult && (
+          <ResultText
+            testID="dice-total"
+            aria-label={`Total ${formatDiceTotal(dice.total)}`}
+            fontSize={sizes.totalFontSize}
+          >
+            {formatDiceTotal(dice.total)}
+          </ResultText>
+        )}
+        {revealedResult && (dice.count > 1 || hasDiceOptions(dice)) && (
+          <AppText
+            variant={sizes.breakdownVariant}
+            tone="onHero"
+            align="center"
+          >
+            {formatDiceBreakdown(dice)}
+          </AppText>
+        )}
+      </PopIn>
+    </ResultHero>
+  );
+};
+
+const styles = StyleSheet.create({
+  outcome: { justifyContent: "center" },
+});
+
+export default DiceResultView;
