@@ -9,5 +9,7 @@ export const STATE_KEYS = {
   ladderInput: "input/ladder",
 };
 
-/** `setupKey` is a saved setup's id, or "unsaved" for the current list. */
-export const getNamePoolKey = (setupKey) => `namePool/${setupKey}`;
+export const getNamePoolKey = (setupId) => `namePool/${setupId}`;
+
+/** The pool of a list that belongs to no saved setup. */
+export const UNSAVED_NAME_POOL_KEY = getNamePoolKey("unsaved");

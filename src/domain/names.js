@@ -1,25 +1,37 @@
 import { MAX_NAME_COUNT } from "../config/limits";
 import { getNameKey } from "./nameList";
 import { sampleIndexes } from "./sampling";
-import { formatCount } from "./text";
+import { formatCount, formatList } from "./text";
 import { assertIntegerInRange, InputError } from "./validation";
 
-/** The entries of `names` still in the pool. Each item of `drawn` removes one entry. */
-export const getRemainingNames = (names, drawn) => {
-  const drawnCounts = new Map();
-  for (const key of drawn.map(getNameKey)) {
-    drawnCounts.set(key, (drawnCounts.get(key) ?? 0) + 1);
+export const POOL_EMPTY_MESSAGE = "All names drawn";
+
+/** Multiset difference: each item of `removedNames` removes one entry of `names`. */
+export const subtractNames = (names, removedNames) => {
+  const removalCounts = new Map();
+  for (const key of removedNames.map(getNameKey)) {
+    removalCounts.set(key, (removalCounts.get(key) ?? 0) + 1);
   }
   return names.filter((name) => {
     const key = getNameKey(name);
-    const drawnCount = drawnCounts.get(key) ?? 0;
-    drawnCounts.set(key, drawnCount - 1);
-    return drawnCount <= 0;
+    const removalCount = removalCounts.get(key) ?? 0;
+    removalCounts.set(key, removalCount - 1);
+    return removalCount <= 0;
   });
 };
 
 /**
- * Draws `count` distinct entries. With `noRepeat`, entries in `drawn` are excluded.
+ * Splits a list by its pool record. Only `drawn` is stored, so an edit of `names`
+ * keeps drawn names drawn, adds new names to `remaining` and drops removed ones.
+ */
+export const getNamePool = (names, drawn) => ({
+  remaining: subtractNames(names, drawn),
+  drawn: subtractNames(drawn, subtractNames(drawn, names)),
+});
+
+/**
+ * Draws `count` distinct entries. With `noRepeat`, entries in `drawn` are excluded
+ * and the payload has `remainingCount`.
  * @throws {InputError} if fewer than `count` entries remain.
  */
 export const drawNames = (
@@ -28,19 +40,22 @@ export const drawNames = (
 ) => {
   assertIntegerInRange("names.length", names.length, 1, MAX_NAME_COUNT);
   assertIntegerInRange("count", count, 1, MAX_NAME_COUNT);
-  const pool = noRepeat ? getRemainingNames(names, drawn) : names;
-  if (pool.length === 0) {
-    throw new InputError("All names drawn");
+  const entrants = noRepeat ? subtractNames(names, drawn) : names;
+  const entrantCount = entrants.length;
+  if (entrantCount === 0) {
+    throw new InputError(POOL_EMPTY_MESSAGE);
   }
-  if (count > pool.length) {
+  if (count > entrantCount) {
     throw new InputError(
-      `Only ${formatCount(pool.length, "name")} left to draw.`,
+      `Only ${formatCount(entrantCount, "name")} left. Draw fewer or reset the pool.`,
     );
   }
-  const picked = sampleIndexes(pool.length, count, drawInteger).map(
-    (index) => pool[index],
+  const picked = sampleIndexes(entrantCount, count, drawInteger).map(
+    (index) => entrants[index],
   );
-  return { picked, entrantCount: pool.length };
+  return noRepeat
+    ? { picked, entrantCount, remainingCount: entrantCount - count }
+    : { picked, entrantCount };
 };
 
 export const getNamePoolState = ({ picked }, { drawn = [] }) => ({
@@ -48,4 +63,4 @@ export const getNamePoolState = ({ picked }, { drawn = [] }) => ({
 });
 
 export const summarizeNames = ({ picked, entrantCount }) =>
-  `Drawn from ${formatCount(entrantCount, "name")}: ${picked.join(", ")}.`;
+  `Drawn from ${formatCount(entrantCount, "name")}: ${formatList(picked)}.`;

@@ -1,6 +1,6 @@
 import { MAX_NUMBER_COUNT, MAX_NUMBER_MAGNITUDE } from "../config/limits";
 import { sampleIndexes } from "./sampling";
-import { formatCount, formatInteger } from "./text";
+import { formatCount, formatInteger, formatList } from "./text";
 import { assertIntegerInRange } from "./validation";
 
 export const pickNumbers = ({ min, max, count, noRepeat }, drawInteger) => {
@@ -14,5 +14,8 @@ export const pickNumbers = ({ min, max, count, noRepeat }, drawInteger) => {
   return { min, max, values: offsets.map((offset) => min + offset) };
 };
 
-export const summarizeNumbers = ({ min, max, values }) =>
-  `Picked ${formatCount(values.length, "number")} from ${formatInteger(min)} to ${formatInteger(max)}: ${values.map(formatInteger).join(", ")}.`;
+export const formatRange = ({ min, max }) =>
+  `${formatInteger(min)} to ${formatInteger(max)}`;
+
+export const summarizeNumbers = (payload) =>
+  `Picked ${formatCount(payload.values.length, "number")} from ${formatRange(payload)}: ${formatList(payload.values.map(formatInteger))}.`;

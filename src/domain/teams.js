@@ -1,5 +1,6 @@
 import { MAX_NAME_COUNT, MIN_TEAM_COUNT } from "../config/limits";
 import { shuffleItems } from "./sampling";
+import { formatCount, formatList } from "./text";
 import { assertIntegerInRange } from "./validation";
 
 /** Shuffles `names` and deals them round-robin, so sizes differ by at most 1. */
@@ -21,5 +22,19 @@ export const makeTeams = ({ names, teamCount }, drawInteger) => {
 export const summarizeTeams = ({ teams }) =>
   [
     `Made ${teams.length} teams.`,
-    ...teams.map((team, index) => `Team ${index + 1}: ${team.join(", ")}.`),
+    ...teams.map((team, index) => `Team ${index + 1}: ${formatList(team)}.`),
   ].join(" ");
+
+/** The fewest teams, at least two, in which none is larger than `teamSize`. */
+export const getTeamCountForSize = (nameCount, teamSize) =>
+  Math.max(MIN_TEAM_COUNT, Math.ceil(nameCount / teamSize));
+
+/** "3 teams of 2", or "1 team of 3 and 2 teams of 2". */
+export const describeTeamSizes = (nameCount, teamCount) => {
+  const baseSize = Math.floor(nameCount / teamCount);
+  const largerTeamCount = nameCount % teamCount;
+  const baseTeams = `${formatCount(teamCount - largerTeamCount, "team")} of ${baseSize}`;
+  return largerTeamCount === 0
+    ? baseTeams
+    : `${formatCount(largerTeamCount, "team")} of ${baseSize + 1} and ${baseTeams}`;
+};

@@ -8,6 +8,10 @@ export const formatInteger = (value) =>
     .replace(/\B(?=(\d{3})+$)/g, ",")
     .replace("-", "−");
 
+/** Joins with commas, or with semicolons if an item holds a comma ("Okafor, Ada"). */
+export const formatList = (items) =>
+  items.join(items.some((item) => item.includes(",")) ? "; " : ", ");
+
 const ORDINAL_SUFFIXES = { 1: "st", 2: "nd", 3: "rd" };
 
 /** "1st", "12th", "23rd". */

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 import { useTheme } from "react-native-paper";
 import { useSettings } from "../context/SettingsContext";
+import SavedSetupsScreen from "../screens/SavedSetupsScreen";
 import ToolTabs from "./ToolTabs";
 
 const Stack = createNativeStackNavigator();
@@ -34,6 +35,7 @@ const RootNavigator = () => {
         }}
       >
         <Stack.Screen name="Tools" component={ToolTabs} />
+        <Stack.Screen name="SavedSetups" component={SavedSetupsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,6 +3,7 @@ import { TOOL_DISPLAY } from "../config/tools";
 import CoinScreen from "../screens/CoinScreen";
 import DiceScreen from "../screens/DiceScreen";
 import LadderScreen from "../screens/LadderScreen";
+import PickScreen from "../screens/PickScreen";
 import ToolTabBar from "./ToolTabBar";
 
 const Tab = createBottomTabNavigator();
@@ -20,6 +21,11 @@ const ToolTabs = () => (
       name="Coin"
       component={CoinScreen}
       options={{ icon: TOOL_DISPLAY.coin.icon }}
+    />
+    <Tab.Screen
+      name="Pick"
+      component={PickScreen}
+      options={{ icon: "shuffle-variant" }}
     />
     <Tab.Screen
       name="Ladder"

@@ -6,6 +6,7 @@ import ClearOptionsButton from "../components/dice/ClearOptionsButton";
 import DiceControls from "../components/dice/DiceControls";
 import DiceResultView from "../components/dice/DiceResultView";
 import { TUMBLE_MS } from "../components/dice/TumblingDie";
+import SetupButtons from "../components/setups/SetupButtons";
 import { STATE_KEYS } from "../config/stateKeys";
 import { useEntitlement } from "../context/EntitlementContext";
 import {
@@ -14,6 +15,7 @@ import {
   hasDiceOptions,
   NO_DICE_OPTIONS,
 } from "../domain/dice";
+import { useLoadedSetup } from "../hooks/useLoadedSetup";
 import { useRememberedInput } from "../hooks/useRememberedInput";
 import { useToolResult } from "../hooks/useToolResult";
 
@@ -34,8 +36,16 @@ const DiceScreen = () => {
     clearResult();
   };
 
+  useLoadedSetup({
+    onLoad: ({ config }) => handleChange(config),
+    onUndo: () => handleChange(input),
+  });
+
   return (
-    <TabScreen title="Dice">
+    <TabScreen
+      title="Dice"
+      headerButtons={<SetupButtons isInHeader mode="dice" config={input} />}
+    >
       <ScrollBody>
         <DiceResultView
           result={result}

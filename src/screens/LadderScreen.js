@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 import TabScreen from "../components/common/TabScreen";
 import LadderEditor from "../components/ladder/LadderEditor";
 import LadderRun from "../components/ladder/LadderRun";
+import SetupButtons from "../components/setups/SetupButtons";
 import { STATE_KEYS } from "../config/stateKeys";
 import { useEntitlement } from "../context/EntitlementContext";
 import {
@@ -9,6 +10,7 @@ import {
   findLadderInputError,
   resolveLadderInput,
 } from "../domain/ladderInput";
+import { useLoadedSetup } from "../hooks/useLoadedSetup";
 import { useRememberedInput } from "../hooks/useRememberedInput";
 import { useToolRunner } from "../hooks/useToolRunner";
 
@@ -37,8 +39,24 @@ const LadderScreen = () => {
 
   const handleEdit = () => setResult(null);
 
+  useLoadedSetup({
+    onLoad: ({ config }) => setInput(config),
+    onUndo: () => setInput(input),
+  });
+
   return (
-    <TabScreen title="Ladder">
+    <TabScreen
+      title="Ladder"
+      headerButtons={
+        !result && (
+          <SetupButtons
+            isInHeader
+            mode="ladder"
+            config={error ? null : input}
+          />
+        )
+      }
+    >
       {result ? (
         <LadderRun
           key={result.id}

@@ -5,14 +5,17 @@ const MAX_UTTERANCE_LENGTH = 3900;
 const VOICE_LIST_TIMEOUT_MS = 2000;
 const START_TIMEOUT_MS = 4000;
 
-/** Splits after the last ", " or ". " that fits, which is a boundary between names. */
+/**
+ * Splits at the last boundary between names that fits. A list whose names hold
+ * commas is separated by semicolons, and its commas are then not boundaries.
+ */
 export const splitUtterances = (text) => {
   if (text.length <= MAX_UTTERANCE_LENGTH) {
     return [text];
   }
   const head = text.slice(0, MAX_UTTERANCE_LENGTH);
   const boundaryIndex = Math.max(
-    head.lastIndexOf(", "),
+    head.lastIndexOf(head.includes("; ") ? "; " : ", "),
     head.lastIndexOf(". "),
   );
   const endIndex = boundaryIndex === -1 ? head.length : boundaryIndex + 1;

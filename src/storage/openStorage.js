@@ -4,6 +4,7 @@ import { createDatabase } from "./database";
 import { migrateDatabase } from "./migrations";
 import { recordResult } from "./recordResult";
 import { createResultRepository } from "./resultRepository";
+import { loadSetupRepository } from "./setupRepository";
 import { loadStateRepository } from "./stateRepository";
 
 /**
@@ -27,6 +28,7 @@ export const openStorage = async (connection, now) => {
     database,
     state,
     results,
+    setups: await loadSetupRepository(database, state),
     recordResult: (request) =>
       recordResult({ database, results, state }, request),
   };

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from "react-native";
+import { RADIUS, SPACING } from "../../config/layout";
+import { formatOrdinal } from "../../domain/text";
+import AppText from "../common/AppText";
+import ColorBadge from "../common/ColorBadge";
+import SurfaceCard from "../common/SurfaceCard";
+import ColumnList from "./ColumnList";
+
+const MAX_LARGE_ROW_COUNT = 12;
+
+const ROW_SIZES = {
+  large: { badgeSize: 32, textVariant: "subtitle", rowGap: SPACING.sm },
+  small: { badgeSize: 27, textVariant: "bodyStrong", rowGap: SPACING.xs },
+};
+
+/** A numbered list of names. */
+const OrderOutcome = ({ items, totalCount, width }) => {
+  const { badgeSize, textVariant, rowGap } =
+    totalCount <= MAX_LARGE_ROW_COUNT ? ROW_SIZES.large : ROW_SIZES.small;
+  return (
+    <SurfaceCard style={styles.card}>
+      <ColumnList width={width} minColumnWidth={160} rowGap={rowGap}>
+        {items.map((name, index) => (
+          <View
+            key={index}
+            accessible
+            aria-label={`${formatOrdinal(index + 1)}: ${name}`}
+            style={styles.row}
+          >
+            <ColorBadge
+              text={index + 1}
+              colorIndex={index}
+              size={badgeSize}
+              borderRadius={RADIUS.small}
+            />
+            <AppText
+              testID="pick-item"
+              variant={textVariant}
+              align="left"
+              style={styles.name}
+            >
+              {name}
+            </AppText>
+          </View>
+        ))}
+      </ColumnList>
+    </SurfaceCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 0, borderRadius: RADIUS.button },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm + 2 },
+  name: { flex: 1 },
+});
+
+export default OrderOutcome;
