@@ -61,9 +61,9 @@ module.exports = defineConfig([
           paths: BARREL_IMPORTS,
           patterns: [
             {
-              regex: "^(?!\\./|\\.\\./config/|date-fns/)",
+              regex: "^(?!\\./|\\.\\./config/|date-fns/|fast-deep-equal$)",
               message:
-                "Domain code imports only domain/, config/ and date-fns.",
+                "Domain code imports only domain/, config/ and pure libraries.",
             },
           ],
         },

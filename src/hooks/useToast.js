@@ -4,6 +4,8 @@ import { useServices } from "../context/ServicesContext";
 
 export const SAVE_ERROR_MESSAGE =
   "Couldn't save that. Check your free storage and try again.";
+export const RANDOM_SOURCE_MESSAGE =
+  "This device's random source didn't respond, so nothing was drawn. Try again.";
 
 const VISIBLE_MS = 4000;
 const VISIBLE_WITH_UNDO_MS = 8000;

@@ -1,10 +1,11 @@
 import { useServices } from "../context/ServicesContext";
 import { RandomSourceError } from "../domain/random";
 import { InputError } from "../domain/validation";
-import { SAVE_ERROR_MESSAGE, useToast } from "./useToast";
-
-const RANDOM_SOURCE_MESSAGE =
-  "This device's random source didn't respond, so nothing was drawn. Try again.";
+import {
+  RANDOM_SOURCE_MESSAGE,
+  SAVE_ERROR_MESSAGE,
+  useToast,
+} from "./useToast";
 
 /**
  * Returns `runTool(input)`, the one path from input to saved result. It resolves

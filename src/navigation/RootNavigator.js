@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 import { useTheme } from "react-native-paper";
 import { useSettings } from "../context/SettingsContext";
+import FairnessLabScreen from "../screens/FairnessLabScreen";
+import ResultDetailScreen from "../screens/ResultDetailScreen";
 import SavedSetupsScreen from "../screens/SavedSetupsScreen";
 import ToolTabs from "./ToolTabs";
 
@@ -36,6 +38,8 @@ const RootNavigator = () => {
       >
         <Stack.Screen name="Tools" component={ToolTabs} />
         <Stack.Screen name="SavedSetups" component={SavedSetupsScreen} />
+        <Stack.Screen name="ResultDetail" component={ResultDetailScreen} />
+        <Stack.Screen name="FairnessLab" component={FairnessLabScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

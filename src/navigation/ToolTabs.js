@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { TOOL_DISPLAY } from "../config/tools";
 import CoinScreen from "../screens/CoinScreen";
 import DiceScreen from "../screens/DiceScreen";
+import HistoryScreen from "../screens/HistoryScreen";
 import LadderScreen from "../screens/LadderScreen";
 import PickScreen from "../screens/PickScreen";
 import ToolTabBar from "./ToolTabBar";
@@ -31,6 +32,11 @@ const ToolTabs = () => (
       name="Ladder"
       component={LadderScreen}
       options={{ icon: TOOL_DISPLAY.ladder.icon }}
+    />
+    <Tab.Screen
+      name="History"
+      component={HistoryScreen}
+      options={{ icon: "history" }}
     />
   </Tab.Navigator>
 );

@@ -37,7 +37,7 @@ const PickScreen = () => {
   const handleDraw = () => {
     run.runTool(toolInput);
     Keyboard.dismiss();
-    bodyRef.current.scrollToTop();
+    bodyRef.current.scrollToOffset(0);
   };
 
   return (

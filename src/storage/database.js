@@ -1,3 +1,5 @@
+import { createEventEmitter } from "./eventEmitter";
+
 const ignoreError = () => {};
 
 /**
@@ -5,7 +7,7 @@ const ignoreError = () => {};
  * transactions do not: when two overlap, the second one's rollback aborts the first.
  */
 export const createDatabase = (connection) => {
-  const commitListeners = new Set();
+  const commits = createEventEmitter();
   let queueTail = Promise.resolve();
 
   const enqueueTask = (task) => {
@@ -30,7 +32,7 @@ export const createDatabase = (connection) => {
         taskResult = await task({ connection, onCommit });
       });
       commitCallbacks.forEach((callback) => callback());
-      commitListeners.forEach((listener) => listener());
+      commits.emit();
       return taskResult;
     });
 
@@ -47,11 +49,10 @@ export const createDatabase = (connection) => {
     return taskResult;
   };
 
-  /** Returns a function that unsubscribes `listener`. */
-  const subscribeToCommits = (listener) => {
-    commitListeners.add(listener);
-    return () => commitListeners.delete(listener);
+  return {
+    runQuery,
+    runTransaction,
+    runDeletion,
+    subscribeToCommits: commits.subscribe,
   };
-
-  return { runQuery, runTransaction, runDeletion, subscribeToCommits };
 };

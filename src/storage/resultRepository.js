@@ -1,11 +1,10 @@
 import { insertDraws, selectDraws } from "./drawRepository";
+import { createEventEmitter } from "./eventEmitter";
 
-const parseResultRow = (row) => ({
+const parseListRow = (row) => ({
   id: String(row.id),
   tool: row.tool,
   createdAt: row.created_at,
-  summary: row.summary,
-  input: JSON.parse(row.input),
   payload: JSON.parse(row.payload),
 });
 
@@ -18,13 +17,32 @@ const attachDraws = (result, drawRecords) => {
   return { ...result, draws, drawIds: draws.map((draw) => draw.id) };
 };
 
+const selectResult = async (connection, id) => {
+  const row = await connection.getFirstAsync(
+    "SELECT * FROM results WHERE id = ?",
+    [id],
+  );
+  if (!row) {
+    return null;
+  }
+  const result = {
+    ...parseListRow(row),
+    summary: row.summary,
+    input: JSON.parse(row.input),
+  };
+  return attachDraws(result, await selectDraws(connection, id));
+};
+
+/** The `results` table. Ids are never reused, so their order is insertion order. */
 export const createResultRepository = (database) => {
-  /** Returns `result` with its `id` and `drawIds`. */
-  const insertResult = async ({ connection }, result) => {
+  const changes = createEventEmitter();
+
+  const writeResult = async (connection, result) => {
     const { lastInsertRowId } = await connection.runAsync(
-      `INSERT INTO results (tool, created_at, summary, input, payload)
-       VALUES (?, ?, ?, ?, ?)`,
+      `INSERT INTO results (id, tool, created_at, summary, input, payload)
+       VALUES (?, ?, ?, ?, ?, ?)`,
       [
+        result.id ?? null,
         result.tool,
         result.createdAt,
         result.summary,
@@ -33,14 +51,18 @@ export const createResultRepository = (database) => {
       ],
     );
     await insertDraws(connection, lastInsertRowId, result.draws);
-    return attachDraws(
-      { ...result, id: String(lastInsertRowId) },
-      result.draws,
-    );
+    return String(lastInsertRowId);
+  };
+
+  /** Returns `result` with its `id` and `drawIds`. */
+  const insertResult = async ({ connection, onCommit }, result) => {
+    const id = await writeResult(connection, result);
+    onCommit(() => changes.emit({ type: "invalidated" }));
+    return attachDraws({ ...result, id }, result.draws);
   };
 
   /** Deletes the oldest results beyond `retention`, a count or "all". */
-  const pruneResults = async ({ connection }, retention) => {
+  const pruneResults = async ({ connection, onCommit }, retention) => {
     if (retention === "all") {
       return;
     }
@@ -49,19 +71,26 @@ export const createResultRepository = (database) => {
        WHERE id <= (SELECT id FROM results ORDER BY id DESC LIMIT 1 OFFSET ?)`,
       [retention],
     );
+    onCommit(() => changes.emit({ type: "invalidated" }));
   };
 
   /** Resolves to the result with its draws, or null. */
   const getResult = (id) =>
+    database.runQuery((connection) => selectResult(connection, id));
+
+  /** One keyset page, newest first and without draws. `tool` and `beforeId` may be null. */
+  const listResults = ({ tool, beforeId, pageSize }) =>
     database.runQuery(async (connection) => {
-      const row = await connection.getFirstAsync(
-        "SELECT * FROM results WHERE id = ?",
-        [id],
+      const rows = await connection.getAllAsync(
+        `SELECT id, tool, created_at, payload FROM results
+         WHERE ${tool ? "tool = ? AND" : ""} id < ? ORDER BY id DESC LIMIT ?`,
+        [
+          ...(tool ? [tool] : []),
+          beforeId ?? Number.MAX_SAFE_INTEGER,
+          pageSize,
+        ],
       );
-      return (
-        row &&
-        attachDraws(parseResultRow(row), await selectDraws(connection, id))
-      );
+      return rows.map(parseListRow);
     });
 
   const countResults = () =>
@@ -72,5 +101,33 @@ export const createResultRepository = (database) => {
       return row.result_count;
     });
 
-  return { insertResult, pruneResults, getResult, countResults };
+  /** Resolves to the deleted result for `restoreResult`, or to null if there was none. */
+  const deleteResult = (id) =>
+    database.runDeletion(async ({ connection, onCommit }) => {
+      const result = await selectResult(connection, id);
+      await connection.runAsync("DELETE FROM results WHERE id = ?", [id]);
+      onCommit(() => changes.emit({ type: "deleted", id }));
+      return result;
+    });
+
+  const restoreResult = (result) =>
+    database.runTransaction(async ({ connection, onCommit }) => {
+      await writeResult(connection, result);
+      onCommit(() => changes.emit({ type: "restored", result }));
+    });
+
+  const clearResults = () =>
+    database.runDeletion((transaction) => pruneResults(transaction, 0));
+
+  return {
+    insertResult,
+    pruneResults,
+    getResult,
+    listResults,
+    countResults,
+    deleteResult,
+    restoreResult,
+    clearResults,
+    subscribeToChanges: changes.subscribe,
+  };
 };

@@ -1,8 +1,7 @@
-import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../config/layout";
-import { useServices } from "../../context/ServicesContext";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import AppIcon from "./AppIcon";
 import AppText from "./AppText";
 import ControlLabel from "./ControlLabel";
@@ -25,12 +24,9 @@ const SEVERITY_STYLES = {
 /** A message beside its cause, announced when it appears. `action` is `{ label, onPress }`. */
 const InlineMessage = ({ message, severity = "error", action }) => {
   const { colors } = useTheme();
-  const { announcer } = useServices();
   const { icon, fill, tone } = SEVERITY_STYLES[severity];
 
-  useEffect(() => {
-    announcer.announceMessage(message);
-  }, [announcer, message]);
+  useAnnouncement(message);
 
   return (
     <View style={[styles.container, { backgroundColor: colors[fill] }]}>

@@ -1,5 +1,5 @@
 import { Component } from "react";
-import EmptyState from "./EmptyState";
+import ErrorState from "./ErrorState";
 
 class RootErrorBoundary extends Component {
   state = { hasError: false };
@@ -15,11 +15,10 @@ class RootErrorBoundary extends Component {
       return this.props.children;
     }
     return (
-      <EmptyState
-        icon="alert-circle-outline"
+      <ErrorState
         title="Something went wrong"
         description="Your results and setups are still saved on this device."
-        action={{ label: "Retry", icon: "refresh", onPress: this.handleRetry }}
+        onRetry={this.handleRetry}
       />
     );
   }

@@ -9,7 +9,7 @@ export const FocusedInputContext = createContext(() => {});
 /**
  * A screen's scrolling column, at least as tall as its viewport. It keeps the
  * focused input in view when the keyboard shrinks the viewport. `ref` exposes
- * `scrollToTop()`.
+ * `scrollToOffset(y)`.
  */
 const ScrollBody = ({ ref, onLayout, children }) => {
   const { isShort } = useScreenSize();
@@ -19,7 +19,7 @@ const ScrollBody = ({ ref, onLayout, children }) => {
   const viewportRef = useRef({ top: 0, height: 0 });
 
   useImperativeHandle(ref, () => ({
-    scrollToTop: () => scrollViewRef.current.scrollTo({ y: 0 }),
+    scrollToOffset: (y) => scrollViewRef.current.scrollTo({ y }),
   }));
 
   const revealInput = useCallback((input) => {

@@ -4,7 +4,7 @@ import { useCallback, useEffect } from "react";
 import { ServicesContext } from "../../context/ServicesContext";
 import { useAsyncValue } from "../../hooks/useAsyncValue";
 import { openStorage } from "../../storage/openStorage";
-import EmptyState from "./EmptyState";
+import ErrorState from "./ErrorState";
 import LoadingState from "./LoadingState";
 
 /** Opens storage behind the splash screen, then provides it with `services`. */
@@ -34,11 +34,10 @@ const StorageGate = ({ services, children }) => {
   }
   if (status === "failed") {
     return (
-      <EmptyState
-        icon="database-alert-outline"
+      <ErrorState
         title="Couldn't open your saved data"
         description="Nothing was deleted. Check that this device has free storage and that Fairfall is up to date."
-        action={{ label: "Retry", icon: "refresh", onPress: retryLoad }}
+        onRetry={retryLoad}
       />
     );
   }

@@ -21,7 +21,7 @@ const InteractiveLadder = ({ result, playback, dispatch }) => {
 
   const handleSelectPlayer = (playerIndex) => {
     dispatch({ type: "playerSelected", playerIndex });
-    bodyRef.current.scrollToTop();
+    bodyRef.current.scrollToOffset(0);
   };
 
   return (

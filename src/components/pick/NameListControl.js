@@ -1,10 +1,9 @@
-import { MAX_NAME_COUNT } from "../../config/limits";
 import { MIN_TOUCH_SIZE } from "../../config/layout";
 import { formatCount, formatList } from "../../domain/text";
 import IconTile from "../common/IconTile";
 import InlineMessage from "../common/InlineMessage";
 import Touchable from "../common/Touchable";
-import OptionRow from "./OptionRow";
+import OptionRow from "../common/OptionRow";
 
 const PREVIEW_NAME_COUNT = 30;
 

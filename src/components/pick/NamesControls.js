@@ -3,7 +3,7 @@ import { formatList } from "../../domain/text";
 import AppChip from "../common/AppChip";
 import Stepper from "../common/Stepper";
 import NoRepeatSwitch from "./NoRepeatSwitch";
-import OptionRow from "./OptionRow";
+import OptionRow from "../common/OptionRow";
 
 const describeDrawnNames = ({ remaining, drawn }) => {
   if (drawn.length === 0) {

@@ -1,6 +1,6 @@
 import AppSwitch from "../common/AppSwitch";
 import Touchable from "../common/Touchable";
-import OptionRow from "./OptionRow";
+import OptionRow from "../common/OptionRow";
 
 const NoRepeatSwitch = ({ value, onChange }) => (
   <Touchable

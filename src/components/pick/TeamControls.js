@@ -2,7 +2,7 @@ import { MIN_TEAM_COUNT } from "../../config/limits";
 import { describeTeamSizes } from "../../domain/teams";
 import SegmentedControl from "../common/SegmentedControl";
 import Stepper from "../common/Stepper";
-import OptionRow from "./OptionRow";
+import OptionRow from "../common/OptionRow";
 
 const TEAM_FIELDS = [
   {

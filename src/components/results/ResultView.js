@@ -1,6 +1,15 @@
+import CoinResultView from "../coin/CoinResultView";
+import DiceResultView from "../dice/DiceResultView";
 import LadderResultView from "../ladder/LadderResultView";
+import PickResultView from "../pick/PickResultView";
 
 const RESULT_VIEWS = {
+  dice: DiceResultView,
+  coin: CoinResultView,
+  number: PickResultView,
+  names: PickResultView,
+  teams: PickResultView,
+  order: PickResultView,
   ladder: LadderResultView,
 };
 

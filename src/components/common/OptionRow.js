@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, SPACING } from "../../config/layout";
-import AppText from "../common/AppText";
+import AppText from "./AppText";
 
 /** A title, with an optional description, beside a control. */
 const OptionRow = ({ title, description, descriptionLineCount, children }) => (
