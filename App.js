@@ -9,6 +9,7 @@ import {
 import FeedbackHost from "./src/components/common/FeedbackHost";
 import RootErrorBoundary from "./src/components/common/RootErrorBoundary";
 import StorageGate from "./src/components/common/StorageGate";
+import TrialWelcome from "./src/components/pro/TrialWelcome";
 import ShareHost from "./src/components/results/ShareHost";
 import { DARK_THEME, LIGHT_THEME } from "./src/config/theme";
 import { EntitlementProvider } from "./src/context/EntitlementContext";
@@ -36,6 +37,7 @@ const App = ({ services }) => {
                       <RootNavigator />
                     </ShareHost>
                     <FeedbackHost />
+                    <TrialWelcome />
                   </SpeechProvider>
                 </EntitlementProvider>
               </SettingsProvider>

@@ -3,6 +3,8 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import { defaultDatabaseDirectory, openDatabaseAsync } from "expo-sqlite";
 import App from "./App";
 import nativeStore from "./modules/fairfall-store";
+import ProBanner from "./src/components/pro/ProBanner";
+import { createBundledAdBanner } from "./src/services/adBanner";
 import { createBilling } from "./src/services/billing";
 import { createDeviceServices } from "./src/services/deviceServices";
 
@@ -17,6 +19,7 @@ const services = {
   ...createDeviceServices(),
   openDatabase,
   billing: createBilling(nativeStore),
+  adBanner: createBundledAdBanner(ProBanner),
 };
 
 const ProductionApp = () => <App services={services} />;

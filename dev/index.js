@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import { openDatabaseAsync } from "expo-sqlite";
 import App from "../App";
 import { createDeviceServices } from "../src/services/deviceServices";
+import { FakeAd } from "./FakeAd";
 import { FakeBilling } from "./FakeBilling";
 import { getScenario, seedScenario } from "./scenarios";
 
@@ -25,6 +26,7 @@ const services = {
   ...deviceServices,
   openDatabase,
   billing: new FakeBilling(scenario.billing),
+  adBanner: new FakeAd(scenario.ad),
 };
 
 const DevApp = () => <App services={services} />;

@@ -1,15 +1,31 @@
 import { subDays } from "date-fns/subDays";
 import { openStorage } from "../src/storage/openStorage";
+import { seedHistory } from "./seedHistory";
 
-const STORE_DELAY_MS = 600;
+const SLOW_STORE = { delayMs: 600 };
 
-const TRIAL = { installedDaysAgo: 0, billing: { delayMs: STORE_DELAY_MS } };
+const TRIAL = { installedDaysAgo: 0, billing: SLOW_STORE };
 const FREE = { ...TRIAL, installedDaysAgo: 8 };
 
 const SCENARIOS = {
   trial: TRIAL,
   free: FREE,
   pro: { ...FREE, billing: { isOwned: true } },
+  restorable: {
+    ...FREE,
+    billing: { ...SLOW_STORE, isOwned: true, requiresRestore: true },
+  },
+  "store-offline": { ...FREE, billing: { ...SLOW_STORE, isOffline: true } },
+  "store-refuses": {
+    ...FREE,
+    billing: { ...SLOW_STORE, refusesPurchase: true },
+  },
+  "store-pending": {
+    ...FREE,
+    billing: { ...SLOW_STORE, isPurchasePending: true },
+  },
+  "no-ad": { ...FREE, ad: { fails: true } },
+  "large-history": { ...FREE, billing: { isOwned: true }, resultCount: 50_000 },
 };
 
 export const getScenario = (name) => {
@@ -21,11 +37,18 @@ export const getScenario = (name) => {
   return SCENARIOS[name];
 };
 
-/** Performs the app's first run on `connection` as of `installedDaysAgo`. */
+/** Performs the app's first run on `connection` as of `installedDaysAgo`, with any history. */
 export const seedScenario = async (
   connection,
-  { installedDaysAgo },
-  { getNow },
+  { installedDaysAgo, resultCount },
+  { getNow, readRandomBytes },
 ) => {
-  await openStorage(connection, subDays(getNow(), installedDaysAgo));
+  const now = getNow();
+  const storage = await openStorage(connection, subDays(now, installedDaysAgo));
+  const hasEverSavedResult = await connection.getFirstAsync(
+    "SELECT 1 FROM sqlite_sequence WHERE name = 'results'",
+  );
+  if (resultCount && !hasEverSavedResult) {
+    await seedHistory(storage, { resultCount, readRandomBytes, now });
+  }
 };

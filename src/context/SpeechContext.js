@@ -19,11 +19,11 @@ export const SpeechProvider = ({ children }) => {
 
   /** Resolves to false if the device cannot speak. */
   const speakText = useCallback(
-    async (text, speechRate = settings.speechRate) => {
+    async (text) => {
       const request = { text };
       setActiveRequest(request);
       try {
-        await speech.speakText(text, speechRate);
+        await speech.speakText(text, settings.speechRate);
         return true;
       } catch {
         showError("Speech unavailable on this device");

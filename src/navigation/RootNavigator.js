@@ -3,7 +3,9 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 import { useTheme } from "react-native-paper";
 import { useSettings } from "../context/SettingsContext";
+import AppSettingsScreen from "../screens/AppSettingsScreen";
 import FairnessLabScreen from "../screens/FairnessLabScreen";
+import ProScreen from "../screens/ProScreen";
 import ResultDetailScreen from "../screens/ResultDetailScreen";
 import SavedSetupsScreen from "../screens/SavedSetupsScreen";
 import ToolTabs from "./ToolTabs";
@@ -40,6 +42,8 @@ const RootNavigator = () => {
         <Stack.Screen name="SavedSetups" component={SavedSetupsScreen} />
         <Stack.Screen name="ResultDetail" component={ResultDetailScreen} />
         <Stack.Screen name="FairnessLab" component={FairnessLabScreen} />
+        <Stack.Screen name="AppSettings" component={AppSettingsScreen} />
+        <Stack.Screen name="Pro" component={ProScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -4,7 +4,9 @@ import AppIcon from "../components/common/AppIcon";
 import ControlLabel from "../components/common/ControlLabel";
 import SurfaceCard from "../components/common/SurfaceCard";
 import Touchable from "../components/common/Touchable";
+import BannerSlot from "../components/pro/BannerSlot";
 import { CONTENT_COLUMN, RADIUS, SPACING } from "../config/layout";
+import { useEntitlement } from "../context/EntitlementContext";
 import { useScreenSize } from "../hooks/useScreenSize";
 
 // iOS has no accessibility trait for the "tab" role.
@@ -12,6 +14,7 @@ const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 const ToolTabBar = ({ state, descriptors, navigation, insets }) => {
   const { colors } = useTheme();
+  const { tier } = useEntitlement();
   const { isShort } = useScreenSize();
   const margin = isShort ? SPACING.sm : SPACING.md;
 
@@ -22,6 +25,7 @@ const ToolTabBar = ({ state, descriptors, navigation, insets }) => {
         { paddingTop: margin, paddingBottom: Math.max(insets.bottom, margin) },
       ]}
     >
+      {tier === "free" && <BannerSlot />}
       <SurfaceCard
         role="tablist"
         style={[

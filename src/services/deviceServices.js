@@ -1,3 +1,4 @@
+import Constants from "expo-constants";
 import { getRandomValues } from "expo-crypto";
 import * as Speech from "expo-speech";
 import { hide as hideSplashScreen } from "expo-splash-screen";
@@ -19,5 +20,6 @@ export const createDeviceServices = () => ({
   shareView,
   playHaptic,
   hideSplashScreen,
+  appVersion: Constants.expoConfig.version,
   getNow: () => new Date(),
 });

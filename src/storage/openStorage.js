@@ -2,8 +2,8 @@ import { STATE_KEYS } from "../config/stateKeys";
 import { createEntitlement } from "../domain/entitlement";
 import { createDatabase } from "./database";
 import { migrateDatabase } from "./migrations";
-import { recordResult } from "./recordResult";
 import { createResultRepository } from "./resultRepository";
+import { recordResult, setRetention } from "./resultTransactions";
 import { loadSetupRepository } from "./setupRepository";
 import { loadStateRepository } from "./stateRepository";
 
@@ -23,13 +23,15 @@ export const openStorage = async (connection, now) => {
     await state.saveValue(STATE_KEYS.entitlement, createEntitlement(now));
   }
 
-  const results = createResultRepository(database);
-  return {
+  const repositories = {
     database,
     state,
-    results,
+    results: createResultRepository(database),
     setups: await loadSetupRepository(database, state),
-    recordResult: (request) =>
-      recordResult({ database, results, state }, request),
+  };
+  return {
+    ...repositories,
+    recordResult: (request) => recordResult(repositories, request),
+    setRetention: (retention) => setRetention(repositories, retention),
   };
 };

@@ -30,3 +30,10 @@ export const recordResult = (
     await results.pruneResults(transaction, retention);
     return result;
   });
+
+/** Saves the retention setting and deletes the results beyond it, in one transaction. */
+export const setRetention = ({ database, results, state }, retention) =>
+  database.runDeletion(async (transaction) => {
+    await state.mergeValue(transaction, STATE_KEYS.settings, { retention });
+    await results.pruneResults(transaction, retention);
+  });
