@@ -25,7 +25,7 @@ const SCENARIOS = {
     billing: { ...SLOW_STORE, isPurchasePending: true },
   },
   "no-ad": { ...FREE, ad: { fails: true } },
-  "large-history": { ...FREE, billing: { isOwned: true }, resultCount: 50_000 },
+  "large-history": { ...FREE, billing: { isOwned: true }, resultCount: 5000 },
 };
 
 export const getScenario = (name) => {

@@ -29,7 +29,7 @@ export const LIGHT_COLORS = {
   onToast: "#f3f4f6",
   toastAction: "#a5b4fc",
   toastError: "#fca5a5",
-  backdrop: "rgba(14, 17, 32, 0.55)",
+  backdrop: "rgba(14, 17, 32, 0.7)",
   raisedShadow: "rgba(17, 24, 39, 0.12)",
   players: [
     "#4f46e5",
@@ -69,7 +69,7 @@ export const DARK_COLORS = {
   onToast: "#f3f4f6",
   toastAction: "#c7d2fe",
   toastError: "#fca5a5",
-  backdrop: "rgba(3, 5, 12, 0.72)",
+  backdrop: "rgba(3, 5, 12, 0.8)",
   raisedShadow: "rgba(0, 0, 0, 0.4)",
   players: [
     "#a5b4fc",

@@ -29,18 +29,20 @@ export const getNamePool = (names, drawn) => ({
   drawn: subtractNames(drawn, subtractNames(drawn, names)),
 });
 
+/** The entries that take part in a draw with this input. */
+export const listEntrants = ({ names, noRepeat, drawn = [] }) =>
+  noRepeat ? subtractNames(names, drawn) : names;
+
 /**
  * Draws `count` distinct entries. With `noRepeat`, entries in `drawn` are excluded
  * and the payload has `remainingCount`.
  * @throws {InputError} if fewer than `count` entries remain.
  */
-export const drawNames = (
-  { names, count, noRepeat, drawn = [] },
-  drawInteger,
-) => {
+export const drawNames = (input, drawInteger) => {
+  const { names, count, noRepeat } = input;
   assertIntegerInRange("names.length", names.length, 1, MAX_NAME_COUNT);
   assertIntegerInRange("count", count, 1, MAX_NAME_COUNT);
-  const entrants = noRepeat ? subtractNames(names, drawn) : names;
+  const entrants = listEntrants(input);
   const entrantCount = entrants.length;
   if (entrantCount === 0) {
     throw new InputError(POOL_EMPTY_MESSAGE);

@@ -30,81 +30,76 @@ export const DEFAULT_PICK_INPUT = {
 
 const NUMBER_BOUNDS = { min: -MAX_NUMBER_MAGNITUDE, max: MAX_NUMBER_MAGNITUDE };
 
-const resolveNumberInput = ({
-  minText,
-  maxText,
-  countText,
-  noRepeatNumbers,
-}) => {
-  const min = parseInteger(minText, NUMBER_BOUNDS);
-  const max = parseInteger(maxText, NUMBER_BOUNDS);
-  const count = parseInteger(countText, { min: 1, max: MAX_NUMBER_COUNT });
-  if (min.error || max.error || count.error) {
-    return {
-      errors: {
-        minText: min.error,
-        maxText: max.error,
-        countText: count.error,
-      },
-    };
+export const NUMBER_FIELDS = [
+  { name: "minText", label: "Min", bounds: NUMBER_BOUNDS },
+  { name: "maxText", label: "Max", bounds: NUMBER_BOUNDS },
+  {
+    name: "countText",
+    label: "How many",
+    bounds: { min: 1, max: MAX_NUMBER_COUNT },
+  },
+];
+
+const acceptInput = (toolInput) => ({ toolInput, error: null });
+const rejectInput = (field, message) => ({
+  toolInput: null,
+  error: { field, message },
+});
+
+const resolveNumberInput = (input) => {
+  const values = [];
+  for (const { name, label, bounds } of NUMBER_FIELDS) {
+    const { value, error } = parseInteger(input[name], bounds);
+    if (error) {
+      return rejectInput(name, `${label}: ${error}`);
+    }
+    values.push(value);
   }
-  const toolInput = {
-    min: min.value,
-    max: max.value,
-    count: count.value,
-    noRepeat: noRepeatNumbers,
-  };
-  const rangeSize = max.value - min.value + 1;
-  if (rangeSize < 1) {
-    return { errors: { maxText: "Enter a number that is at least Min." } };
+  const [min, max, count] = values;
+  if (min > max) {
+    return rejectInput("maxText", "Max is below Min. Raise Max or lower Min.");
   }
-  if (noRepeatNumbers && count.value > rangeSize) {
-    return {
-      errors: {
-        countText: `${formatRange(toolInput)} holds only ${formatCount(rangeSize, "number")}. Draw fewer or allow repeats.`,
-      },
-    };
+  const rangeSize = max - min + 1;
+  if (input.noRepeatNumbers && count > rangeSize) {
+    return rejectInput(
+      "countText",
+      `${formatRange({ min, max })} holds only ${formatCount(rangeSize, "number")}. Draw fewer or allow repeats.`,
+    );
   }
-  return { toolInput };
+  return acceptInput({ min, max, count, noRepeat: input.noRepeatNumbers });
 };
 
-const resolveNamesInput = ({ nameCount, noRepeatNames }, names) =>
+const resolveNamesInput = (names, { nameCount, noRepeatNames }) =>
   nameCount > names.length
-    ? {
-        errors: {
-          options: `The list has only ${formatCount(names.length, "name")}. Draw fewer or add names.`,
-        },
-      }
-    : { toolInput: { names, count: nameCount, noRepeat: noRepeatNames } };
+    ? rejectInput(
+        "nameCount",
+        `The list has only ${formatCount(names.length, "name")}. Draw fewer or add names.`,
+      )
+    : acceptInput({ names, count: nameCount, noRepeat: noRepeatNames });
 
-const resolveTeamsInput = (input, names) => {
+const resolveTeamsInput = (names, input) => {
   if (names.length < MIN_TEAM_COUNT) {
-    return {
-      errors: {
-        options: `Teams need at least ${MIN_TEAM_COUNT} names. Add another.`,
-      },
-    };
+    return rejectInput(
+      "namesText",
+      `Teams need at least ${MIN_TEAM_COUNT} names. Add another.`,
+    );
   }
   const teamCount =
     input.teamField === "teamCount"
       ? input.teamCount
       : getTeamCountForSize(names.length, input.teamSize);
   return teamCount > names.length
-    ? {
-        errors: {
-          options: `${names.length} names can't fill ${teamCount} teams. Choose fewer teams or add names.`,
-        },
-      }
-    : { toolInput: { names, teamCount } };
+    ? rejectInput(
+        "teamCount",
+        `${names.length} names can't fill ${teamCount} teams. Choose fewer teams or add names.`,
+      )
+    : acceptInput({ names, teamCount });
 };
 
-const resolveOrderInput = (input, names) => ({ toolInput: { names } });
-
-const RESOLVERS = {
-  number: resolveNumberInput,
+const LIST_RESOLVERS = {
   names: resolveNamesInput,
   teams: resolveTeamsInput,
-  order: resolveOrderInput,
+  order: (names) => acceptInput({ names }),
 };
 
 export const inspectPickList = (namesText) =>
@@ -112,14 +107,17 @@ export const inspectPickList = (namesText) =>
 
 /**
  * Validates the current mode against `list`, the inspected `namesText`. Returns
- * `toolInput`, null if the mode cannot run, and user-facing `errors` by field.
+ * `toolInput`, or null if the mode cannot run, and a user-facing `error` of
+ * `{ field, message }`, or null. An empty list cannot run but is not an error.
  */
 export const resolvePickInput = (input, list) => {
-  const lacksList =
-    input.mode !== "number" && (list.error !== null || list.names.length === 0);
-  return {
-    toolInput: null,
-    errors: {},
-    ...(lacksList ? {} : RESOLVERS[input.mode](input, list.names)),
-  };
+  if (input.mode === "number") {
+    return resolveNumberInput(input);
+  }
+  if (list.error) {
+    return rejectInput("namesText", list.error);
+  }
+  return list.names.length === 0
+    ? { toolInput: null, error: null }
+    : LIST_RESOLVERS[input.mode](list.names, input);
 };

@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = "\u00A0";
+
 /** "1 name", "3 names". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${formatInteger(count)} ${count === 1 ? singular : plural}`;

@@ -28,7 +28,7 @@ const DRAW_LABELS = {
 
 const PickScreen = () => {
   const pick = usePickTools();
-  const { input, toolInput, errors, run, updateInput } = pick;
+  const { input, toolInput, error, run, updateInput } = pick;
   const [isEditingList, setIsEditingList] = useState(false);
   const bodyRef = useRef(null);
 
@@ -55,7 +55,7 @@ const PickScreen = () => {
         <PickControls pick={pick} onEditList={handleEditList} />
       </ScrollBody>
       <ScreenFooter>
-        {errors.options && <InlineMessage message={errors.options} />}
+        {error && <InlineMessage message={error.message} />}
         {run.inputError && (
           <InlineMessage
             severity="warning"

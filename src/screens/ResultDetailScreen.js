@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import AppIconButton from "../components/common/AppIconButton";
+import NoteCard from "../components/common/NoteCard";
 import Overline from "../components/common/Overline";
 import ScreenToolbar from "../components/common/ScreenToolbar";
 import ScrollBody from "../components/common/ScrollBody";
@@ -9,6 +10,8 @@ import ResultLoader from "../components/results/ResultLoader";
 import ResultView from "../components/results/ResultView";
 import { SPACING } from "../config/layout";
 import { TOOL_DISPLAY } from "../config/tools";
+import { listEntrants } from "../domain/names";
+import { formatList } from "../domain/text";
 import { formatDateTime } from "../domain/time";
 import { useResultDeletion } from "../hooks/useResultDeletion";
 import { useScreenSize } from "../hooks/useScreenSize";
@@ -36,6 +39,12 @@ const ResultDetailScreen = ({ navigation, route }) => {
       ) : (
         <ScrollBody>
           <ResultView result={result} width={contentWidth} />
+          {result.tool === "names" && (
+            <NoteCard
+              title="Who was in the draw"
+              text={formatList(listEntrants(result.input))}
+            />
+          )}
         </ScrollBody>
       )}
     </>

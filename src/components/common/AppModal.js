@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     maxWidth: 480,
     paddingVertical: SPACING.md,
   },
-  centered: { justifyContent: "center" },
+  centered: { justifyContent: "center", maxWidth: 364 },
 });
 
 export default AppModal;

@@ -1,8 +1,7 @@
 import { useEffect, useState } from "react";
 import { StyleSheet, Text } from "react-native";
 import { useServices } from "../../context/ServicesContext";
-
-const NO_BREAK_SPACE = "\u00A0";
+import { NO_BREAK_SPACE } from "../../domain/text";
 
 /** The invisible text through which the announcer reaches TalkBack. */
 const LiveRegion = () => {

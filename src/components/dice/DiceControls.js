@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "center",
-    gap: SPACING.xs,
+    gap: 6,
   },
   chip: { flexGrow: 1 },
 });

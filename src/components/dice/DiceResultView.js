@@ -5,6 +5,7 @@ import {
   formatDiceNotation,
   formatDiceTotal,
 } from "../../domain/diceText";
+import { NO_BREAK_SPACE } from "../../domain/text";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import AppText from "../common/AppText";
 import PopIn from "../common/PopIn";
@@ -17,21 +18,21 @@ import DiceTray from "./DiceTray";
 const SIZES = {
   regular: {
     totalFontSize: 64,
-    totalHeight: 76,
+    totalHeight: 88,
     breakdownVariant: "body",
     lineHeight: 21,
     minTrayHeight: 150,
   },
   short: {
-    totalFontSize: 40,
-    totalHeight: 47,
+    totalFontSize: 44,
+    totalHeight: 52,
     breakdownVariant: "caption",
     lineHeight: 18,
-    minTrayHeight: 44,
+    minTrayHeight: 42,
   },
 };
-const SHARE_TRAY_HEIGHT = 250;
-const MAX_TRAY_HEIGHT = 440;
+const SHARE_TRAY_HEIGHT = 200;
+const MAX_TRAY_HEIGHT_PER_THREE_DICE = 200;
 
 /**
  * A roll, or the dice of `input` at rest while `result` is null. The Dice tab also
@@ -66,7 +67,7 @@ const DiceResultView = ({
       <IllustrationArea
         label={onRoll ? "Roll the dice" : result.summary}
         minHeight={isShareCard ? SHARE_TRAY_HEIGHT : sizes.minTrayHeight}
-        maxHeight={MAX_TRAY_HEIGHT}
+        maxHeight={Math.ceil(dice.count / 3) * MAX_TRAY_HEIGHT_PER_THREE_DICE}
         onPress={onRoll}
         renderContent={(area) => (
           <DiceTray
@@ -109,7 +110,7 @@ const DiceResultView = ({
             tone="onHero"
             align="center"
           >
-            {formatDiceBreakdown(dice)}
+            {formatDiceBreakdown(dice).replace("= ", `=${NO_BREAK_SPACE}`)}
           </AppText>
         )}
       </PopIn>

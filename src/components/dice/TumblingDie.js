@@ -47,7 +47,7 @@ const TumblingDie = ({ rollId, sides, size, dieIndex, dieCount }) => {
     const bounce = Math.abs(Math.sin(time * 2 * Math.PI)) * (1 - time);
     return {
       transform: [
-        { translateY: -0.4 * size * bounce },
+        { translateY: -0.28 * size * bounce },
         { rotate: `${spinDegrees * (1 - time) ** 2}deg` },
         { scale: 1 - 0.2 * bounce },
       ],

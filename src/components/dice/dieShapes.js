@@ -34,11 +34,11 @@ const SHAPES_BY_SIDES = {
   },
   20: {
     outline: "50,2 92,25 92,73 50,96 8,73 8,25",
-    face: "50,17 82,71 18,71",
+    face: "50,14 84,72 16,72",
     edges:
-      "M50 2L50 17M8 25L50 17L92 25L82 71L50 96L18 71ZM92 73L82 71M8 73L18 71",
-    numeralY: 55,
-    numeralWidth: 31,
+      "M50 2L50 14M8 25L50 14L92 25L84 72L50 96L16 72ZM92 73L84 72M8 73L16 72",
+    numeralY: 56,
+    numeralWidth: 35,
   },
   100: {
     outline:

@@ -12,7 +12,7 @@ import Stepper from "../common/Stepper";
 import DieTypeControl from "../dice/DieTypeControl";
 import DieOddsReport from "./DieOddsReport";
 import LadderOddsReport from "./LadderOddsReport";
-import NoteCard from "./NoteCard";
+import NoteCard from "../common/NoteCard";
 import OddsTest from "./OddsTest";
 
 /** Leaves the Run button in view above a report. */

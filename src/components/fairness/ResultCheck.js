@@ -6,7 +6,7 @@ import { UINT32_VALUE_COUNT } from "../../domain/random";
 import { verifyResult } from "../../domain/replay";
 import { formatInteger } from "../../domain/text";
 import DrawCard from "./DrawCard";
-import NoteCard from "./NoteCard";
+import NoteCard from "../common/NoteCard";
 import VerdictCard from "./VerdictCard";
 
 const MISMATCH_VERDICT = {

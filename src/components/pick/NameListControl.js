@@ -1,7 +1,6 @@
 import { MIN_TOUCH_SIZE } from "../../config/layout";
 import { formatCount, formatList } from "../../domain/text";
 import IconTile from "../common/IconTile";
-import InlineMessage from "../common/InlineMessage";
 import Touchable from "../common/Touchable";
 import OptionRow from "../common/OptionRow";
 
@@ -23,21 +22,18 @@ const NameListControl = ({ list, listSetup, onEdit }) => {
     ? "This list needs a fix"
     : getListTitle(list.names, listSetup);
   return (
-    <>
-      <Touchable aria-label={`Edit names: ${title}`} onPress={onEdit}>
-        <OptionRow
-          title={title}
-          description={
-            formatList(list.names.slice(0, PREVIEW_NAME_COUNT)) ||
-            "Type or paste a list"
-          }
-          descriptionLineCount={1}
-        >
-          <IconTile icon="pencil-outline" size={MIN_TOUCH_SIZE} />
-        </OptionRow>
-      </Touchable>
-      {list.error && <InlineMessage message={list.error} />}
-    </>
+    <Touchable aria-label={`Edit names: ${title}`} onPress={onEdit}>
+      <OptionRow
+        title={title}
+        description={
+          formatList(list.names.slice(0, PREVIEW_NAME_COUNT)) ||
+          "Type or paste a list"
+        }
+        descriptionLineCount={1}
+      >
+        <IconTile icon="pencil-outline" size={MIN_TOUCH_SIZE} />
+      </OptionRow>
+    </Touchable>
   );
 };
 

@@ -1,30 +1,26 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../config/layout";
+import { NUMBER_FIELDS } from "../../domain/pickInput";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import AppText from "../common/AppText";
-import InlineMessage from "../common/InlineMessage";
 import IntegerField from "../common/IntegerField";
 import NoRepeatSwitch from "./NoRepeatSwitch";
-
-const FIELDS = [
-  { name: "minText", label: "Min", isSigned: true },
-  { name: "maxText", label: "Max", isSigned: true },
-  { name: "countText", label: "How many", isSigned: false },
-];
 
 /** The most characters that a field shows whole when all three share a row. */
 const MAX_SHARED_ROW_LENGTH = 6;
 
-const NumberControls = ({ input, errors, onChange }) => {
+const NumberControls = ({ input, invalidField, onChange }) => {
   const { hasLargeText } = useScreenSize();
   const needsWideFields =
     hasLargeText ||
-    FIELDS.some(({ name }) => input[name].length > MAX_SHARED_ROW_LENGTH);
+    NUMBER_FIELDS.some(
+      ({ name }) => input[name].length > MAX_SHARED_ROW_LENGTH,
+    );
 
   return (
     <>
       <View style={styles.fields}>
-        {FIELDS.map(({ name, label, isSigned }) => (
+        {NUMBER_FIELDS.map(({ name, label, bounds }) => (
           <View
             key={name}
             style={[styles.field, needsWideFields && styles.wideField]}
@@ -34,18 +30,16 @@ const NumberControls = ({ input, errors, onChange }) => {
             </AppText>
             <IntegerField
               label={label}
-              isSigned={isSigned}
+              isSigned={bounds.min < 0}
               value={input[name]}
-              hasError={Boolean(errors[name])}
+              hasError={name === invalidField}
               inputStyle={needsWideFields && styles.wideInput}
               onChangeText={(text) => onChange({ [name]: text })}
             />
           </View>
         ))}
       </View>
-      {FIELDS.filter(({ name }) => errors[name]).map(({ name, label }) => (
-        <InlineMessage key={name} message={`${label}: ${errors[name]}`} />
-      ))}
+
       <NoRepeatSwitch
         value={input.noRepeatNumbers}
         onChange={(noRepeatNumbers) => onChange({ noRepeatNumbers })}

@@ -15,8 +15,10 @@ const ROW_SIZES = {
 
 /** A numbered list of names. */
 const OrderOutcome = ({ items, totalCount, width }) => {
-  const { badgeSize, textVariant, rowGap } =
-    totalCount <= MAX_LARGE_ROW_COUNT ? ROW_SIZES.large : ROW_SIZES.small;
+  const isShortList = totalCount <= MAX_LARGE_ROW_COUNT;
+  const { badgeSize, textVariant, rowGap } = isShortList
+    ? ROW_SIZES.large
+    : ROW_SIZES.small;
   return (
     <SurfaceCard style={styles.card}>
       <ColumnList width={width} minColumnWidth={160} rowGap={rowGap}>
@@ -29,7 +31,7 @@ const OrderOutcome = ({ items, totalCount, width }) => {
           >
             <ColorBadge
               text={index + 1}
-              colorIndex={index}
+              colorIndex={isShortList ? index : 0}
               size={badgeSize}
               borderRadius={RADIUS.small}
             />

@@ -11,7 +11,7 @@ const PickControls = ({ pick, onEditList }) => {
   const {
     input,
     toolInput,
-    errors,
+    error,
     list,
     listSetup,
     pool,
@@ -27,7 +27,11 @@ const PickControls = ({ pick, onEditList }) => {
   if (mode === "number") {
     return (
       <SurfaceCard>
-        <NumberControls input={input} errors={errors} onChange={updateInput} />
+        <NumberControls
+          input={input}
+          invalidField={error?.field}
+          onChange={updateInput}
+        />
         <SetupButtons {...setupProps} />
       </SurfaceCard>
     );

@@ -24,8 +24,8 @@ const MODES = {
     Outcome: NamesOutcome,
     itemsField: "picked",
     previewCount: 10,
-    getCaption: ({ entrantCount }) =>
-      `From ${formatCount(entrantCount, "name")}`,
+    getCaption: ({ entrantCount, remainingCount }) =>
+      `From ${formatCount(entrantCount, "name")}${remainingCount === undefined ? "" : `, ${remainingCount} left`}`,
   },
   teams: {
     Outcome: TeamsOutcome,

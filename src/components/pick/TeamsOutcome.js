@@ -1,10 +1,18 @@
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACING } from "../../config/layout";
-import { formatList } from "../../domain/text";
+import { formatList, NO_BREAK_SPACE } from "../../domain/text";
 import AppText from "../common/AppText";
 import ColorBadge from "../common/ColorBadge";
 import SurfaceCard from "../common/SurfaceCard";
 import ColumnList from "./ColumnList";
+
+/** A longer name may be wider than the card, and has to wrap at its spaces. */
+const MAX_UNWRAPPED_NAME_LENGTH = 18;
+
+const preventWrapping = (name) =>
+  name.length <= MAX_UNWRAPPED_NAME_LENGTH
+    ? name.replace(/ /g, NO_BREAK_SPACE)
+    : name;
 
 const TeamsOutcome = ({ items, width }) => (
   <ColumnList width={width} minColumnWidth={220} rowGap={SPACING.sm}>
@@ -22,7 +30,7 @@ const TeamsOutcome = ({ items, width }) => (
             tone="secondaryText"
           >{`Team ${index + 1}`}</AppText>
           <AppText testID="pick-item" variant="subtitle" align="left">
-            {formatList(team)}
+            {formatList(team.map(preventWrapping))}
           </AppText>
         </View>
       </SurfaceCard>

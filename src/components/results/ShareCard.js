@@ -9,7 +9,7 @@ import BrandMark from "../common/BrandMark";
 import ResultView from "./ResultView";
 
 const BASE_WIDTH = 420;
-const EXTRA_COLUMN_WIDTH = 260;
+const EXTRA_COLUMN_WIDTH = 170;
 const NAMES_PER_COLUMN = 50;
 
 /** Long lists get a wider card with more columns instead of a very tall one. */

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { RADIUS, SPACING } from "../../config/layout";
-import AppText from "../common/AppText";
+import AppText from "./AppText";
 
 const NoteCard = ({ title, text }) => {
   const { colors } = useTheme();
