@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { addDays } from "date-fns/addDays";
 
 /** Drives the browser preview through the labels that a user sees or hears. */
 export class AppDriver {
@@ -37,6 +38,25 @@ export class AppDriver {
     }
   }
 
+  /** Presses a tool's main button and waits for its result to be revealed. */
+  async runTool(buttonName) {
+    await this.pressButton(buttonName);
+    await expect(this.getButton("Share")).toBeDisabled();
+    await expect(this.getButton("Share")).toBeEnabled();
+  }
+
+  async saveSetup(name) {
+    await this.pressButton("Save");
+    await this.getField("Setup name").fill(name);
+    await this.pressButton("Save setup");
+  }
+
+  /** Restarts the app eight days from now. */
+  async expireTrial() {
+    await this.page.clock.install({ time: addDays(new Date(), 8) });
+    await this.page.reload();
+  }
+
   async selectOption(name) {
     await this.page.getByRole("radio", { name, exact: true }).click();
   }
@@ -53,7 +73,7 @@ export class AppDriver {
   }
 
   async fillNameList(names) {
-    await this.pressButton(/^(Add|Edit) names/);
+    await this.pressButton(/^Edit names/);
     await this.getField("Names, one per line").fill(names.join("\n"));
     await this.pressButton("Done");
   }
