@@ -13,12 +13,15 @@ const INLINE_SEPARATOR = /[,;\t\u060C\u3001\uFF0C\uFF1B]/;
 const INVISIBLE_CHARACTERS =
   /[\u0000-\u0008\u000E-\u001F\u007F-\u009F\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 
+const JOINERS_ONLY = /^[ \u200C\u200D]+$/;
+
 /** Removes invisible characters, collapses whitespace and composes accents. */
 export const normalizeName = (text) =>
   text
     .replace(INVISIBLE_CHARACTERS, "")
     .replace(/\s+/g, " ")
     .trim()
+    .replace(JOINERS_ONLY, "")
     .normalize("NFC");
 
 /** Equal for names that differ only in case or Unicode composition. */
