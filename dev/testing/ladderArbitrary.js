@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { generateLadder } from "../../src/domain/ladder";
 import { createSampleNames } from "../sampleNames";
 import { createSeededRecorder } from "./seededBytes";

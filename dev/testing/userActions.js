@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 export const flushPromises = () => act(async () => {});
 
@@ -82,3 +83,9 @@ export const loadSetup = async (name) => {
   await pressButton("Saved");
   await pressButton(`Load ${name}`);
 };
+
+/** Completes a swipe on the first swipeable row. The browser flows perform the real gesture. */
+export const swipeFirstRow = () =>
+  act(() =>
+    screen.UNSAFE_getAllByType(ReanimatedSwipeable)[0].props.onSwipeableOpen(),
+  );

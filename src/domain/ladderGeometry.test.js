@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { ladderArbitrary } from "../../dev/testing/ladderArbitrary";
 import { PROPERTY_OPTIONS } from "../../dev/testing/seededBytes";
 import { getPathGeometry } from "./ladderGeometry";

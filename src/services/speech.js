@@ -43,20 +43,21 @@ export const createSpeech = (engine) => {
   // Android's stop() misses utterances queued before the engine has initialized,
   // and the voice list settles once it has. The list itself proves nothing: it
   // can be empty, reject or hang on a device that speaks.
-  const waitForEngine = () =>
+  const waitForEngine = (request) =>
     new Promise((resolve) => {
       const timeoutId = setTimeout(resolve, VOICE_LIST_TIMEOUT_MS);
       const handleSettled = () => {
         clearTimeout(timeoutId);
         resolve();
       };
+      request.cancelWait = handleSettled;
       engine.getAvailableVoicesAsync().then(handleSettled, handleSettled);
     });
 
   const speakUtterance = (utterance, speechRate, request) => {
     let timeoutId;
     return new Promise((resolve, reject) => {
-      request.cancelUtterance = resolve;
+      request.cancelWait = resolve;
       // iOS never emits onError, so a missing onStart is the failure signal.
       timeoutId = setTimeout(() => {
         engine.stop();
@@ -73,7 +74,7 @@ export const createSpeech = (engine) => {
   };
 
   const stopSpeech = () => {
-    activeRequest?.cancelUtterance?.();
+    activeRequest?.cancelWait?.();
     activeRequest = null;
     engine.stop();
   };
@@ -84,9 +85,9 @@ export const createSpeech = (engine) => {
    */
   const speakText = async (text, speechRate) => {
     stopSpeech();
-    const request = { cancelUtterance: null };
+    const request = { cancelWait: null };
     activeRequest = request;
-    await waitForEngine();
+    await waitForEngine(request);
     for (const utterance of splitUtterances(text)) {
       if (activeRequest !== request) {
         return;

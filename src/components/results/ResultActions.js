@@ -17,7 +17,10 @@ const ResultActions = ({ result, variant = "hero" }) => {
   };
 
   return (
-    <View style={styles.row}>
+    <View
+      testID={result ? `result-actions-${result.id}` : undefined}
+      style={styles.row}
+    >
       <AppChip
         {...chipProps}
         label={isSpeaking ? "Stop" : "Speak"}

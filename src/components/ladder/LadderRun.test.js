@@ -1,0 +1,345 @@
+import { screen } from "@testing-library/react-native";
+import { Profiler } from "react";
+import { createSampleNames } from "../../../dev/sampleNames";
+import { renderApp } from "../../../dev/testing/renderApp";
+import { STORED_RESULTS } from "../../../dev/testing/storedResults";
+import {
+  advanceTime,
+  getAlerts,
+  getButton,
+  getTextsByTestId,
+  openTab,
+  pressButton,
+  pressButtonRapidly,
+} from "../../../dev/testing/userActions";
+import { STATE_KEYS } from "../../config/stateKeys";
+
+const PATH_MS = 1500;
+const TURN_MS = 2000;
+const DOUBLE_TAP_MS = 400;
+const HIDDEN = { includeHiddenElements: true };
+
+/** Maya gets Dishes, Leo gets Cook and Priya gets Shop. */
+const { input, draws } = STORED_RESULTS.ladder;
+const ALL_PRIZES = ["Shop", "Dishes", "Cook"];
+
+const getBoardPrizes = () => getTextsByTestId(/^prize-/, HIDDEN);
+
+const openLadder = ({ ladderInput, settings, ...options } = {}) =>
+  renderApp({
+    tab: "Ladder",
+    settings: { reduceMotion: false, ...settings },
+    state: { [STATE_KEYS.ladderInput]: { ...input, ...ladderInput } },
+    randomValues: [...draws, ...draws].map(({ accepted }) => accepted),
+    ...options,
+  });
+
+const runLadder = async (options) => {
+  const app = await openLadder(options);
+  await pressButton("Run");
+  return app;
+};
+
+const showAllResults = async () => {
+  await advanceTime(DOUBLE_TAP_MS);
+  await pressButton("Show all results");
+  await advanceTime(DOUBLE_TAP_MS);
+};
+
+describe("playing all in turn", () => {
+  it("keeps a prize covered until its path arrives", async () => {
+    await runLadder();
+
+    await advanceTime(PATH_MS - 1);
+
+    expect(getBoardPrizes()).toEqual(["?", "?", "?"]);
+  });
+
+  it("uncovers only the prize that the first path reaches", async () => {
+    await runLadder();
+
+    await advanceTime(PATH_MS);
+
+    expect(getBoardPrizes()).toEqual(["?", "Dishes", "?"]);
+  });
+
+  it("lists the mapping after the last path", async () => {
+    await runLadder();
+
+    await advanceTime(3 * TURN_MS);
+
+    expect(
+      screen
+        .getAllByLabelText(/Replay path$/)
+        .map((row) => row.props.accessibilityLabel),
+    ).toEqual([
+      "Maya: Dishes. Replay path",
+      "Leo: Cook. Replay path",
+      "Priya: Shop. Replay path",
+    ]);
+  });
+
+  it("moves the marker along the path", async () => {
+    await runLadder();
+
+    await advanceTime(PATH_MS / 2);
+
+    // The path starts at y = 60.
+    expect(
+      screen.getByTestId("path-marker").props.jestAnimatedStyle.value
+        .transform[1].translateY,
+    ).toBeGreaterThan(70);
+  });
+
+  it("makes no React commit while a path is drawn", async () => {
+    const handleRender = jest.fn();
+    await runLadder({
+      wrapper: ({ children }) => (
+        <Profiler id="app" onRender={handleRender}>
+          {children}
+        </Profiler>
+      ),
+    });
+    await advanceTime(TURN_MS);
+    handleRender.mockClear();
+
+    await advanceTime(PATH_MS - 1);
+
+    expect(handleRender).not.toHaveBeenCalled();
+  });
+
+  it("gives duplicate players separate prizes", async () => {
+    await runLadder({ ladderInput: { players: ["Leo", "Leo", "Leo"] } });
+
+    await advanceTime(TURN_MS + PATH_MS);
+
+    expect(getBoardPrizes()).toEqual(["?", "Dishes", "Cook"]);
+  });
+});
+
+describe("tapping to reveal", () => {
+  it("uncovers only the tapped player's prize", async () => {
+    await runLadder({ ladderInput: { playMode: "tap" } });
+
+    await pressButton("Reveal Leo");
+    await advanceTime(3 * TURN_MS);
+
+    expect(getBoardPrizes()).toEqual(["?", "?", "Cook"]);
+  });
+
+  it("uncovers it at once with reduce motion", async () => {
+    await runLadder({
+      ladderInput: { playMode: "tap" },
+      settings: { reduceMotion: true },
+    });
+
+    await pressButton("Reveal Leo");
+    await advanceTime(1);
+
+    expect(getBoardPrizes()).toEqual(["?", "?", "Cook"]);
+  });
+});
+
+describe("a finished ladder", () => {
+  it.each(["auto", "tap"])(
+    "follows Show all results in %s mode",
+    async (playMode) => {
+      await runLadder({ ladderInput: { playMode } });
+
+      await showAllResults();
+
+      expect(getBoardPrizes()).toEqual(ALL_PRIZES);
+    },
+  );
+
+  it("appears at once when the system reduces motion", async () => {
+    const app = await openLadder();
+    await app.setSystemReduceMotion(true);
+
+    await pressButton("Run");
+
+    expect(getBoardPrizes()).toEqual(ALL_PRIZES);
+  });
+
+  it.each([
+    ["board", "Leo: Cook"],
+    ["list", "Leo: Cook. Replay path"],
+  ])("replays a path from the %s", async (_, buttonName) => {
+    await runLadder();
+    await showAllResults();
+
+    await pressButton(buttonName);
+
+    expect(screen.getByTestId("path-marker")).toBeOnTheScreen();
+  });
+
+  it("highlights a tapped path with reduce motion", async () => {
+    await runLadder({ settings: { reduceMotion: true } });
+
+    await pressButton("Leo: Cook");
+
+    expect(screen.getByTestId("active-path")).toBeOnTheScreen();
+  });
+
+  it("saves a second result on Run again", async () => {
+    const app = await runLadder();
+    await showAllResults();
+
+    await pressButton("Run again");
+
+    expect(app.getSavedPayloads()).toHaveLength(2);
+  });
+
+  it("returns to the entries on Edit", async () => {
+    await runLadder();
+    await showAllResults();
+
+    await pressButton("Edit");
+
+    expect(screen.getByLabelText("Prize 1")).toHaveDisplayValue("Cook");
+  });
+});
+
+describe("a double tap on Run", () => {
+  it("saves one result when it comes before the save ends", async () => {
+    const app = await openLadder();
+
+    await pressButtonRapidly("Run", 2);
+
+    expect(app.getSavedPayloads()).toHaveLength(1);
+  });
+
+  it("does not press Run again", async () => {
+    const app = await runLadder({ settings: { reduceMotion: true } });
+
+    await pressButton("Run again");
+
+    expect(app.getSavedPayloads()).toHaveLength(1);
+  });
+
+  it("does not press Show all results", async () => {
+    await runLadder();
+
+    await pressButton("Show all results");
+
+    expect(getBoardPrizes()).toEqual(["?", "?", "?"]);
+  });
+});
+
+describe.each([
+  ["another tab", () => openTab("Coin"), () => openTab("Ladder")],
+  [
+    "the background",
+    (app) => app.setAppState("background"),
+    (app) => app.setAppState("active"),
+  ],
+])("a switch to %s in mid-run", (_, hideBoard, showBoard) => {
+  it("pauses play", async () => {
+    await hideBoard(await runLadder());
+
+    await advanceTime(3 * TURN_MS);
+
+    expect(getBoardPrizes()).toEqual(["?", "?", "?"]);
+  });
+
+  it("finishes with the same result after the return", async () => {
+    const app = await runLadder();
+    await hideBoard(app);
+    await advanceTime(TURN_MS);
+
+    await showBoard(app);
+    await advanceTime(3 * TURN_MS);
+
+    expect(getButton("Priya: Shop. Replay path")).toBeOnTheScreen();
+  });
+});
+
+describe("a trial that ends during a run of eight", () => {
+  beforeEach(async () => {
+    const names = createSampleNames(8);
+    const app = await runLadder({
+      ladderInput: { players: names, prizes: names },
+      randomValues: undefined,
+    });
+    await app.resumeAfterDays(8);
+    await advanceTime(13_000);
+  });
+
+  it("lets the run finish", () => {
+    expect(screen.getAllByLabelText(/Replay path$/)).toHaveLength(8);
+  });
+
+  it("explains the limit on Run again", async () => {
+    await pressButton("Run again");
+
+    expect(getAlerts()).toEqual([
+      "A free ladder has up to 6 players. Remove 2 players to run it.",
+    ]);
+  });
+});
+
+describe("feedback", () => {
+  it("leaks no covered prize through text or labels", async () => {
+    await runLadder();
+
+    await advanceTime(TURN_MS);
+
+    expect([
+      ...screen.queryAllByText(/Cook|Shop/, HIDDEN),
+      ...screen.queryAllByLabelText(/Cook|Shop/, HIDDEN),
+    ]).toEqual([]);
+  });
+
+  it("announces each reveal once", async () => {
+    const app = await runLadder();
+
+    await advanceTime(4 * TURN_MS);
+
+    expect(app.getAnnouncements()).toEqual([
+      "Maya: Dishes",
+      "Leo: Cook",
+      "Priya: Shop",
+    ]);
+  });
+
+  it("announces only the remaining players on Show all results", async () => {
+    const app = await runLadder();
+    await advanceTime(PATH_MS);
+
+    await showAllResults();
+
+    expect(app.getAnnouncements()).toEqual([
+      "Maya: Dishes",
+      "Leo: Cook. Priya: Shop",
+    ]);
+  });
+
+  it("does not auto-speak before the last reveal", async () => {
+    const app = await runLadder({ settings: { autoSpeak: true } });
+
+    await advanceTime(2 * TURN_MS + PATH_MS - 1);
+
+    expect(app.speechEngine.spokenTexts).toEqual([]);
+  });
+
+  it("auto-speaks the whole mapping at the last reveal", async () => {
+    const app = await runLadder({ settings: { autoSpeak: true } });
+
+    await advanceTime(2 * TURN_MS + PATH_MS);
+
+    expect(app.speechEngine.spokenTexts).toEqual([
+      "Ladder results. Maya: Dishes. Leo: Cook. Priya: Shop.",
+    ]);
+  });
+
+  it.each([
+    [true, 3],
+    [false, 0],
+  ])("with haptics %p plays %i haptics", async (haptics, expectedCount) => {
+    const app = await runLadder({ settings: { haptics } });
+
+    await advanceTime(3 * TURN_MS);
+
+    expect(app.services.playHaptic).toHaveBeenCalledTimes(expectedCount);
+  });
+});

@@ -1,0 +1,26 @@
+import { shareAsync } from "expo-sharing";
+import { captureRef } from "react-native-view-shot";
+import { shareView } from "./share";
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("react-native-view-shot", () => ({
+  captureRef: jest.fn(async () => "file:///cache/result.png"),
+}));
+
+it("shares the captured file as a PNG", async () => {
+  await shareView({ current: 1 });
+
+  expect(shareAsync).toHaveBeenCalledWith(
+    "file:///cache/result.png",
+    expect.objectContaining({ mimeType: "image/png" }),
+  );
+});
+
+it("captures in the mode that works for tall views on iOS", async () => {
+  await shareView({ current: 1 });
+
+  expect(captureRef).toHaveBeenCalledWith(
+    { current: 1 },
+    expect.objectContaining({ useRenderInContext: true }),
+  );
+});
