@@ -14,6 +14,7 @@ module.exports = defineConfig({
   expect: { timeout: 20_000 },
   reporter: "list",
   projects: [
+    { name: "taps", testDir: "benchmarks" },
     { name: "flows", testDir: "e2e/flows" },
     {
       name: "screenshots",
