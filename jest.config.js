@@ -11,6 +11,20 @@ const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/**/*.test.js"],
+  // The app's own files go through React Compiler, as they do in a build.
+  transform: {
+    "^(?!.*node_modules).*\\.js$": [
+      "babel-jest",
+      {
+        caller: {
+          name: "metro",
+          bundler: "jest",
+          platform,
+          supportsReactCompiler: true,
+        },
+      },
+    ],
+  },
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   setupFilesAfterEnv: ["<rootDir>/dev/testing/jestSetup.js"],

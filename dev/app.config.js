@@ -1,4 +1,4 @@
-const { name, slug, version, orientation, userInterfaceStyle } =
+const { name, slug, version, orientation, userInterfaceStyle, experiments } =
   require("../app.json").expo;
 
 module.exports = {
@@ -7,5 +7,6 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
+  experiments,
   platforms: ["ios", "android", "web"],
 };

@@ -13,25 +13,23 @@ const createFont = (fontSize, lineHeight, fontWeight, letterSpacing = 0) => ({
   letterSpacing,
 });
 
-const FONTS = configureFonts({
-  config: {
-    tiny: createFont(12, 16, "700"),
-    overline: createFont(12, 16, "700", 0.8),
-    caption: createFont(13, 18, "400"),
-    label: createFont(13, 18, "700"),
-    body: createFont(15, 21, "400"),
-    bodyStrong: createFont(15, 21, "700"),
-    subtitle: createFont(17, 23, "700"),
-    heading: createFont(20, 26, "800"),
-    title: createFont(24, 30, "900"),
-    result: createFont(40, 48, "900"),
-  },
-});
+export const TEXT_VARIANTS = {
+  tiny: createFont(12, 16, "700"),
+  overline: createFont(12, 16, "700", 0.8),
+  caption: createFont(13, 18, "400"),
+  label: createFont(13, 18, "700"),
+  body: createFont(15, 21, "400"),
+  bodyStrong: createFont(15, 21, "700"),
+  subtitle: createFont(17, 23, "700"),
+  heading: createFont(20, 26, "800"),
+  title: createFont(24, 30, "900"),
+  result: createFont(40, 48, "900"),
+};
 
 /** Maps the design tokens onto every MD3 role, so that no Paper default shows. */
 const createTheme = (baseTheme, tokens) => ({
   ...baseTheme,
-  fonts: FONTS,
+  fonts: configureFonts({ config: TEXT_VARIANTS }),
   colors: {
     ...baseTheme.colors,
     ...tokens,

@@ -88,8 +88,9 @@ const completePhase = (state) => {
 };
 
 /** `mode` is "auto" (each path in turn), "tap" (on request) or "instant". */
-export const createPlayback = ({ playerCount, mode }) =>
+export const createPlayback = ({ resultId, playerCount, mode }) =>
   continuePlay({
+    resultId,
     mode,
     playerCount,
     phase: "waiting",
@@ -101,6 +102,8 @@ export const createPlayback = ({ playerCount, mode }) =>
 
 export const reducePlayback = (state, event) => {
   switch (event.type) {
+    case "restarted":
+      return createPlayback(event.options);
     case "playerSelected":
       return selectPlayer(state, event.playerIndex);
     case "phaseElapsed":

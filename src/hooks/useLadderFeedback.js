@@ -21,10 +21,14 @@ export const useLadderFeedback = (result, revealedPlayers) => {
     }
   });
 
+  useEffect(() => {
+    presentedCountRef.current = 0;
+  }, [result]);
+
   const revealedCount = revealedPlayers.length;
   useEffect(() => {
     if (revealedCount > presentedCountRef.current) {
       presentNewReveals();
     }
-  }, [revealedCount]);
+  }, [result, revealedCount]);
 };

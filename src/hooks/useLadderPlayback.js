@@ -19,16 +19,21 @@ const getPhaseDurationMs = ({ phase, playerCount }) => {
  * timers, not animation callbacks, so a cancelled animation cannot stall the board.
  * Play pauses while the screen is out of sight.
  */
-export const useLadderPlayback = (playerCount, mode) => {
+export const useLadderPlayback = (result, mode) => {
   const { isMotionReduced } = useSettings();
+  const options = {
+    resultId: result.id,
+    playerCount: result.payload.players.length,
+    mode: isMotionReduced && mode === "auto" ? "instant" : mode,
+  };
   const [playback, dispatch] = useReducer(
     reducePlayback,
-    {
-      playerCount,
-      mode: isMotionReduced && mode === "auto" ? "instant" : mode,
-    },
+    options,
     createPlayback,
   );
+  if (playback.resultId !== result.id) {
+    dispatch({ type: "restarted", options });
+  }
 
   const [isAppActive, setIsAppActive] = useState(true);
   useAppStateChange(setIsAppActive);

@@ -43,6 +43,14 @@ describe("three results over two days", () => {
     ).toEqual(["History", "Today", "Yesterday"]);
   });
 
+  it("are relabelled on resume the next day", async () => {
+    await app.resumeAfterDays(1);
+
+    expect(
+      screen.getByRole("heading", { name: "Thursday, Jan 7" }),
+    ).toBeOnTheScreen();
+  });
+
   it("are joined by a result from another tab", async () => {
     await openTab("Dice");
     await pressButton("Roll");

@@ -10,6 +10,7 @@ import {
   findLadderInputError,
   resolveLadderInput,
 } from "../domain/ladderInput";
+import { useLayoutSize } from "../hooks/useLayoutSize";
 import { useLoadedSetup } from "../hooks/useLoadedSetup";
 import { useRememberedInput } from "../hooks/useRememberedInput";
 import { useToolRunner } from "../hooks/useToolRunner";
@@ -22,6 +23,8 @@ const LadderScreen = () => {
     DEFAULT_LADDER_INPUT,
   );
   const [result, setResult] = useState(null);
+  // The editor measures the viewport too, so the board has its size on its first frame.
+  const [viewport, handleViewportLayout] = useLayoutSize();
   const isSavingRef = useRef(false);
   const error = findLadderInputError(input, maxLadderPlayers);
 
@@ -59,9 +62,10 @@ const LadderScreen = () => {
     >
       {result ? (
         <LadderRun
-          key={result.id}
           result={result}
           playMode={input.playMode}
+          viewport={viewport}
+          onViewportLayout={handleViewportLayout}
           onEdit={handleEdit}
           // The tier can change during a run; the editor then says what to remove.
           onRunAgain={error ? handleEdit : handleRun}
@@ -73,6 +77,7 @@ const LadderScreen = () => {
           maxPlayerCount={maxLadderPlayers}
           onChange={setInput}
           onRun={handleRun}
+          onViewportLayout={handleViewportLayout}
         />
       )}
     </TabScreen>

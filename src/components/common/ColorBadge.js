@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
+import { RADIUS } from "../../config/layout";
 import AppText from "./AppText";
 
 /** An initial or a number on the player or team color for `colorIndex`. */
@@ -7,7 +8,7 @@ const ColorBadge = ({
   text,
   colorIndex,
   size = 28,
-  borderRadius = size / 2,
+  borderRadius = RADIUS.hero,
 }) => {
   const { colors } = useTheme();
   const backgroundColor = colors.players[colorIndex % colors.players.length];

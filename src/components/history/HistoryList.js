@@ -4,10 +4,10 @@ import { useCallback } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE, SPACING } from "../../config/layout";
 import { TOOL_DISPLAY } from "../../config/tools";
-import { useServices } from "../../context/ServicesContext";
 import { formatDay } from "../../domain/time";
 import { useHistoryList } from "../../hooks/useHistoryList";
 import { useResultDeletion } from "../../hooks/useResultDeletion";
+import { useScreenClock } from "../../hooks/useScreenClock";
 import EmptyState from "../common/EmptyState";
 import ErrorState from "../common/ErrorState";
 import LoadingState from "../common/LoadingState";
@@ -43,7 +43,7 @@ const EmptyHistory = ({ tool }) => {
 /** The results of `tool`, or of every tool if null, grouped by day. */
 const HistoryList = ({ tool }) => {
   const navigation = useNavigation();
-  const { getNow } = useServices();
+  const now = useScreenClock();
   const { results, isLoading, hasFailed, loadNextPage, reloadList } =
     useHistoryList(tool);
   const deleteResult = useResultDeletion();
@@ -62,7 +62,7 @@ const HistoryList = ({ tool }) => {
         {isFirst && (
           <View style={styles.dayHeader}>
             <Overline role="heading" style={styles.day}>
-              {formatDay(result.createdAt, getNow())}
+              {formatDay(result.createdAt, now)}
             </Overline>
             {index === 0 && <ClearHistoryButton />}
           </View>

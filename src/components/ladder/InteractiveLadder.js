@@ -1,6 +1,5 @@
 import { useRef } from "react";
 import { isPlaybackFinished } from "../../domain/ladderPlayback";
-import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import ScreenFooter from "../common/ScreenFooter";
 import ScrollBody from "../common/ScrollBody";
@@ -11,9 +10,14 @@ import LadderResultView from "./LadderResultView";
  * A screen body that fits the ladder to its viewport and sends taps to the
  * playback. The result's actions are pinned, except on a short screen.
  */
-const InteractiveLadder = ({ result, playback, dispatch }) => {
+const InteractiveLadder = ({
+  result,
+  playback,
+  dispatch,
+  viewport,
+  onViewportLayout,
+}) => {
   const { contentWidth, isShort } = useScreenSize();
-  const [viewport, handleLayout] = useLayoutSize();
   const bodyRef = useRef(null);
   const actions = isPlaybackFinished(playback) && (
     <ResultActions result={result} variant="outlined" />
@@ -26,7 +30,7 @@ const InteractiveLadder = ({ result, playback, dispatch }) => {
 
   return (
     <>
-      <ScrollBody ref={bodyRef} onLayout={handleLayout}>
+      <ScrollBody ref={bodyRef} onLayout={onViewportLayout}>
         <LadderResultView
           result={result}
           playback={playback}

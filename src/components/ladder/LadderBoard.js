@@ -30,7 +30,7 @@ const LadderBoard = ({ payload, playback, width, height, onSelectPlayer }) => {
         width - 2 * HORIZONTAL_INSET,
         height - 2 * VERTICAL_INSET,
       ),
-    [players, width, height],
+    [players.length, width, height],
   );
   const paths = useMemo(
     () => players.map((_, index) => getPathGeometry(layout, rungs, index)),
@@ -69,7 +69,7 @@ const LadderBoard = ({ payload, playback, width, height, onSelectPlayer }) => {
             playerIndex={playerIndex}
             layout={layout}
             isActive={playerIndex === activePlayer}
-            onPress={() => onSelectPlayer(playerIndex)}
+            onSelect={onSelectPlayer}
           />
         ))}
         {prizes.map((prize, columnIndex) => {

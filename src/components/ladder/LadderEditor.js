@@ -21,7 +21,14 @@ const PLAY_MODES = [
 ];
 
 /** `error` is the result of `findLadderInputError`; `onChange` is a state setter. */
-const LadderEditor = ({ input, error, maxPlayerCount, onChange, onRun }) => {
+const LadderEditor = ({
+  input,
+  error,
+  maxPlayerCount,
+  onChange,
+  onRun,
+  onViewportLayout,
+}) => {
   const navigation = useNavigation();
   const { isShort } = useScreenSize();
   const { showInfo } = useToast();
@@ -51,7 +58,7 @@ const LadderEditor = ({ input, error, maxPlayerCount, onChange, onRun }) => {
 
   return (
     <>
-      <ScrollBody>
+      <ScrollBody onLayout={onViewportLayout}>
         {!isShort && (
           <LadderHeadline
             overline="Ladder draw"

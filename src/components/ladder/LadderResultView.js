@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { SPACING } from "../../config/layout";
 import {
   findOutlierIndex,
@@ -39,13 +40,13 @@ const getBoardHeight = ({
   );
 };
 
-/** The board, with the status while it plays and the full mapping once finished. */
+/**
+ * The board, with the status while it plays and the full mapping once finished.
+ * Without `playback` it is finished.
+ */
 const LadderResultView = ({
   result,
-  playback = createPlayback({
-    playerCount: result.payload.players.length,
-    mode: "instant",
-  }),
+  playback: livePlayback,
   width,
   viewportHeight,
   isShareCard = false,
@@ -53,6 +54,10 @@ const LadderResultView = ({
 }) => {
   const assignments = listAssignments(result.payload);
   const playerCount = assignments.length;
+  const playback =
+    livePlayback ?? createPlayback({ playerCount, mode: "instant" });
+  // On screen the board paints first, and the list mounts in the next frame.
+  const isListMounted = useDeferredValue(true, isShareCard);
   const isFinished = isPlaybackFinished(playback);
   const outlierIndex = findOutlierIndex(assignments);
   const hasHeadline = outlierIndex !== -1;
@@ -83,13 +88,15 @@ const LadderResultView = ({
               title={formatAssignment(assignments[outlierIndex])}
             />
           )}
-          <AssignmentList
-            assignments={assignments}
-            activePlayer={playback.activePlayer}
-            outlierIndex={outlierIndex}
-            showsReplayIcon={!isShareCard}
-            onSelectPlayer={onSelectPlayer}
-          />
+          {isListMounted && (
+            <AssignmentList
+              assignments={assignments}
+              activePlayer={playback.activePlayer}
+              outlierIndex={outlierIndex}
+              showsReplayIcon={!isShareCard}
+              onSelectPlayer={onSelectPlayer}
+            />
+          )}
         </>
       ) : (
         <PlaybackStatus playback={playback} assignments={assignments} />

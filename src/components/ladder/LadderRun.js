@@ -23,12 +23,16 @@ const DebouncedFooter = ({ children }) => {
   );
 };
 
-/** Plays a ladder that has just been saved. Mount one for each result. */
-const LadderRun = ({ result, playMode, onEdit, onRunAgain }) => {
-  const [playback, dispatch] = useLadderPlayback(
-    result.payload.players.length,
-    playMode,
-  );
+/** Plays a ladder that has just been saved. */
+const LadderRun = ({
+  result,
+  playMode,
+  viewport,
+  onViewportLayout,
+  onEdit,
+  onRunAgain,
+}) => {
+  const [playback, dispatch] = useLadderPlayback(result, playMode);
   const isFinished = isPlaybackFinished(playback);
   useLadderFeedback(result, playback.revealedPlayers);
 
@@ -38,8 +42,10 @@ const LadderRun = ({ result, playMode, onEdit, onRunAgain }) => {
         result={result}
         playback={playback}
         dispatch={dispatch}
+        viewport={viewport}
+        onViewportLayout={onViewportLayout}
       />
-      <DebouncedFooter key={isFinished ? "finished" : "playing"}>
+      <DebouncedFooter key={`${result.id}/${isFinished}`}>
         {isFinished ? (
           <ButtonPair
             secondary={{

@@ -190,6 +190,15 @@ describe("a finished ladder", () => {
     expect(app.getSavedPayloads()).toHaveLength(2);
   });
 
+  it("covers the prizes again on Run again", async () => {
+    await runLadder();
+    await showAllResults();
+
+    await pressButton("Run again");
+
+    expect(getBoardPrizes()).toEqual(["?", "?", "?"]);
+  });
+
   it("returns to the entries on Edit", async () => {
     await runLadder();
     await showAllResults();
@@ -312,6 +321,17 @@ describe("feedback", () => {
       "Maya: Dishes",
       "Leo: Cook. Priya: Shop",
     ]);
+  });
+
+  it("announces an identical second ladder", async () => {
+    const app = await runLadder({ settings: { reduceMotion: true } });
+    await advanceTime(DOUBLE_TAP_MS);
+
+    await pressButton("Run again");
+
+    expect(app.getAnnouncements()).toEqual(
+      new Array(2).fill("Maya: Dishes. Leo: Cook. Priya: Shop"),
+    );
   });
 
   it("does not auto-speak before the last reveal", async () => {

@@ -16,7 +16,7 @@ const PlayerToken = ({
   playerIndex,
   layout,
   isActive,
-  onPress,
+  onSelect,
 }) => {
   const { colors } = useTheme();
   const { slotWidth, badgeSize, columns } = layout;
@@ -30,7 +30,7 @@ const PlayerToken = ({
       aria-label={prize === null ? `Reveal ${name}` : `${name}: ${prize}`}
       accessibilityHint={prize === null ? undefined : "Replays this path"}
       hitSlop={HALO_WIDTH}
-      onPress={onPress}
+      onPress={() => onSelect(playerIndex)}
       style={[
         styles.token,
         { left: slotLeft, top: playerTop, width: slotWidth },

@@ -9,7 +9,8 @@ const ResultActions = ({ result, variant = "hero" }) => {
   const navigation = useNavigation();
   const shareResult = useShareResult();
   const { spokenText, speakText, stopSpeech } = useSpeech();
-  const isSpeaking = result !== null && spokenText === result.summary;
+  const { id: resultId, summary } = result ?? {};
+  const isSpeaking = result !== null && spokenText === summary;
   const chipProps = {
     variant,
     disabled: result === null,
@@ -17,15 +18,12 @@ const ResultActions = ({ result, variant = "hero" }) => {
   };
 
   return (
-    <View
-      testID={result ? `result-actions-${result.id}` : undefined}
-      style={styles.row}
-    >
+    <View testID={resultId && `result-actions-${resultId}`} style={styles.row}>
       <AppChip
         {...chipProps}
         label={isSpeaking ? "Stop" : "Speak"}
         icon={isSpeaking ? "stop" : "volume-high"}
-        onPress={isSpeaking ? stopSpeech : () => speakText(result.summary)}
+        onPress={isSpeaking ? stopSpeech : () => speakText(summary)}
       />
       <AppChip
         {...chipProps}
@@ -37,9 +35,7 @@ const ResultActions = ({ result, variant = "hero" }) => {
         {...chipProps}
         label="Fairness"
         icon="shield-check-outline"
-        onPress={() =>
-          navigation.navigate("FairnessLab", { resultId: result.id })
-        }
+        onPress={() => navigation.navigate("FairnessLab", { resultId })}
       />
     </View>
   );
