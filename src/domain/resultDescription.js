@@ -48,7 +48,3 @@ const DESCRIBERS = {
 
 /** The `{ title, subtitle }` of a History row. */
 export const describeResult = ({ tool, payload }) => DESCRIBERS[tool](payload);
-
-/** The number of names that a Pick result lists. */
-export const countListedNames = ({ payload }) =>
-  (payload.picked ?? payload.teams?.flat() ?? []).length;

@@ -22,7 +22,9 @@ export const useToast = () => {
         props: { onUndo },
         visibilityTime: onUndo ? VISIBLE_WITH_UNDO_MS : VISIBLE_MS,
       });
-      announcer.announceMessage(message);
+      announcer.announceMessage(
+        onUndo ? `${message}. Undo is at the top of the screen.` : message,
+      );
     };
 
     const showInfo = (message, onUndo) => showToast("info", message, onUndo);

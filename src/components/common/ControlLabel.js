@@ -15,7 +15,8 @@ const ControlLabel = ({ variant = "label", style, ...textProps }) => (
 );
 
 const styles = StyleSheet.create({
-  label: { flexShrink: 1 },
+  // Shrinking cannot reduce a fixed line height, so iOS would shrink to its minimum size.
+  label: { flexShrink: 1, lineHeight: null },
 });
 
 export default ControlLabel;

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { useTheme } from "react-native-paper";
@@ -11,10 +11,12 @@ const DELETE_THRESHOLD = 96;
 /**
  * Calls `onDelete` after a swipe to the left. It resolves to whether the row was
  * deleted; if not, the row slides back. The gesture is invisible to screen readers,
- * so the row must offer deletion in another way too.
+ * so the row must offer deletion in another way too. `renderRow(isSwiping)` disables
+ * its buttons during a swipe, whose release would otherwise count as a press.
  */
-const SwipeToDelete = ({ onDelete, children }) => {
+const SwipeToDelete = ({ onDelete, renderRow }) => {
   const { colors } = useTheme();
+  const [isSwiping, setIsSwiping] = useState(false);
   const swipeableRef = useRef(null);
 
   const handleOpen = async () => {
@@ -40,9 +42,11 @@ const SwipeToDelete = ({ onDelete, children }) => {
       overshootRight={false}
       renderRightActions={renderBackground}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableOpen={handleOpen}
+      onSwipeableClose={() => setIsSwiping(false)}
     >
-      {children}
+      {renderRow(isSwiping)}
     </ReanimatedSwipeable>
   );
 };

@@ -20,6 +20,31 @@ const HistoryRow = ({ result, isFirst, isLast, onOpen, onDelete }) => {
 
   const handleDelete = () => onDelete(result.id);
 
+  const renderRow = (isSwiping) => (
+    <Touchable
+      testID="history-row"
+      aria-label={`${title}, ${subtitle}, ${time}`}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nativeEvent.actionName === "delete" && handleDelete()
+      }
+      disabled={isSwiping}
+      onPress={() => onOpen(result.id)}
+      style={[isFirst && styles.firstRow, isLast && styles.lastRow]}
+    >
+      <ListRow
+        icon={TOOL_DISPLAY[result.tool].icon}
+        title={title}
+        description={subtitle}
+        numberOfLines={1}
+      >
+        <ControlLabel variant="caption" tone="secondaryText">
+          {time}
+        </ControlLabel>
+      </ListRow>
+    </Touchable>
+  );
+
   return (
     <View
       style={[
@@ -29,29 +54,7 @@ const HistoryRow = ({ result, isFirst, isLast, onOpen, onDelete }) => {
         { borderColor: colors.border },
       ]}
     >
-      <SwipeToDelete onDelete={handleDelete}>
-        <Touchable
-          testID="history-row"
-          aria-label={`${title}, ${subtitle}, ${time}`}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === "delete" && handleDelete()
-          }
-          onPress={() => onOpen(result.id)}
-          style={[isFirst && styles.firstRow, isLast && styles.lastRow]}
-        >
-          <ListRow
-            icon={TOOL_DISPLAY[result.tool].icon}
-            title={title}
-            description={subtitle}
-            numberOfLines={1}
-          >
-            <ControlLabel variant="caption" tone="secondaryText">
-              {time}
-            </ControlLabel>
-          </ListRow>
-        </Touchable>
-      </SwipeToDelete>
+      <SwipeToDelete onDelete={handleDelete} renderRow={renderRow} />
     </View>
   );
 };

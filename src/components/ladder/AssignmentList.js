@@ -14,6 +14,43 @@ const CARD_PADDING = 6;
 export const getAssignmentListHeight = (rowCount) =>
   rowCount * MIN_TOUCH_SIZE + 2 * (CARD_PADDING + 1);
 
+const AssignmentRow = ({
+  player,
+  prize,
+  playerIndex,
+  isActive,
+  isMuted,
+  showsReplayIcon,
+  onSelect,
+}) => {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={`${describeAssignment({ player, prize })}. Replay path`}
+      onPress={() => onSelect(playerIndex)}
+      style={[
+        styles.row,
+        isActive && { backgroundColor: colors.primaryContainer },
+      ]}
+    >
+      <PlayerBadge name={player} playerIndex={playerIndex} />
+      <AppText variant="bodyStrong" align="left" style={styles.cell}>
+        {player}
+      </AppText>
+      <AppIcon name="arrow-right" size={16} tone="secondaryText" />
+      <AppText
+        variant={isMuted ? "body" : "bodyStrong"}
+        tone={isMuted ? "secondaryText" : "text"}
+        align="right"
+        style={styles.cell}
+      >
+        {prize}
+      </AppText>
+      {showsReplayIcon && <AppIcon name="replay" tone="secondaryText" />}
+    </Touchable>
+  );
+};
+
 /** Every player with their prize. With an outlier, the prize that the others share is muted. */
 const AssignmentList = ({
   assignments,
@@ -21,45 +58,21 @@ const AssignmentList = ({
   outlierIndex,
   showsReplayIcon,
   onSelectPlayer,
-}) => {
-  const { colors } = useTheme();
-
-  return (
-    <SurfaceCard style={styles.card}>
-      {assignments.map((assignment, playerIndex) => {
-        const isMuted = outlierIndex !== -1 && playerIndex !== outlierIndex;
-        return (
-          <Touchable
-            key={playerIndex}
-            aria-label={`${describeAssignment(assignment)}. Replay path`}
-            onPress={() => onSelectPlayer(playerIndex)}
-            style={[
-              styles.row,
-              playerIndex === activePlayer && {
-                backgroundColor: colors.primaryContainer,
-              },
-            ]}
-          >
-            <PlayerBadge name={assignment.player} playerIndex={playerIndex} />
-            <AppText variant="bodyStrong" align="left" style={styles.cell}>
-              {assignment.player}
-            </AppText>
-            <AppIcon name="arrow-right" size={16} tone="secondaryText" />
-            <AppText
-              variant={isMuted ? "body" : "bodyStrong"}
-              tone={isMuted ? "secondaryText" : "text"}
-              align="right"
-              style={styles.cell}
-            >
-              {assignment.prize}
-            </AppText>
-            {showsReplayIcon && <AppIcon name="replay" tone="secondaryText" />}
-          </Touchable>
-        );
-      })}
-    </SurfaceCard>
-  );
-};
+}) => (
+  <SurfaceCard style={styles.card}>
+    {assignments.map((assignment, playerIndex) => (
+      <AssignmentRow
+        key={playerIndex}
+        {...assignment}
+        playerIndex={playerIndex}
+        isActive={playerIndex === activePlayer}
+        isMuted={outlierIndex !== -1 && playerIndex !== outlierIndex}
+        showsReplayIcon={showsReplayIcon}
+        onSelect={onSelectPlayer}
+      />
+    ))}
+  </SurfaceCard>
+);
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: CARD_PADDING },

@@ -1,14 +1,15 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACING } from "../../config/layout";
 
 const MIN_ROWS_PER_COLUMN = 8;
 
 /** Lays `children`, an array, out top to bottom in as many columns as `width` allows. */
 const ColumnList = ({ width, minColumnWidth, rowGap, children }) => {
+  const { fontScale } = useWindowDimensions();
   const columnCount = Math.max(
     1,
     Math.min(
-      Math.floor(width / minColumnWidth),
+      Math.floor(width / (minColumnWidth * fontScale)),
       Math.floor(children.length / MIN_ROWS_PER_COLUMN),
     ),
   );

@@ -18,8 +18,7 @@ const NumberOutcome = ({ items, totalCount, width }) => {
     return (
       <ResultText
         testID="pick-item"
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        allowFontScaling={false}
         fontSize={Math.min(
           MAX_FONT_SIZE,
           width / (texts[0].length * CHARACTER_WIDTH_EM),

@@ -13,6 +13,22 @@ const ROW_SIZES = {
   small: { badgeSize: 27, textVariant: "bodyStrong", rowGap: SPACING.xs },
 };
 
+const BADGE_COLUMN_WIDTH = 56;
+const CHARACTER_WIDTH = 8;
+const COLUMN_LENGTH = { min: 12, max: 34 };
+
+/** Fits the longest name on one line, or a very long one on two. */
+const getMinColumnWidth = (names) => {
+  const nameLength = Math.max(
+    COLUMN_LENGTH.min,
+    ...names.map((name) => name.length),
+  );
+  return (
+    BADGE_COLUMN_WIDTH +
+    CHARACTER_WIDTH * Math.min(nameLength, COLUMN_LENGTH.max)
+  );
+};
+
 /** A numbered list of names. */
 const OrderOutcome = ({ items, totalCount, width }) => {
   const isShortList = totalCount <= MAX_LARGE_ROW_COUNT;
@@ -21,7 +37,11 @@ const OrderOutcome = ({ items, totalCount, width }) => {
     : ROW_SIZES.small;
   return (
     <SurfaceCard style={styles.card}>
-      <ColumnList width={width} minColumnWidth={160} rowGap={rowGap}>
+      <ColumnList
+        width={width}
+        minColumnWidth={getMinColumnWidth(items)}
+        rowGap={rowGap}
+      >
         {items.map((name, index) => (
           <View
             key={index}

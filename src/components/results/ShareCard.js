@@ -2,23 +2,22 @@ import { StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 import { SPACING } from "../../config/layout";
 import { LIGHT_THEME } from "../../config/theme";
-import { countListedNames } from "../../domain/resultDescription";
 import { formatDateTime } from "../../domain/time";
 import AppText from "../common/AppText";
 import BrandMark from "../common/BrandMark";
 import ResultView from "./ResultView";
 
-const BASE_WIDTH = 420;
-const EXTRA_COLUMN_WIDTH = 170;
-const NAMES_PER_COLUMN = 50;
+const MIN_WIDTH = 420;
+/** The card area, in square points, that one character of a summary takes on average. */
+const AREA_PER_CHARACTER = 330;
+const ASPECT_RATIO = 2 / 3;
 
-/** Long lists get a wider card with more columns instead of a very tall one. */
-const getCardWidth = (result) => {
-  const columnCount = Math.ceil(
-    Math.max(countListedNames(result), 1) / NAMES_PER_COLUMN,
+/** A long result gets a wider card with more columns instead of a very tall one. */
+const getCardWidth = ({ summary }) =>
+  Math.max(
+    MIN_WIDTH,
+    Math.round(Math.sqrt(summary.length * AREA_PER_CHARACTER * ASPECT_RATIO)),
   );
-  return BASE_WIDTH + (columnCount - 1) * EXTRA_COLUMN_WIDTH;
-};
 
 /**
  * The shared image, always in the light theme. `onReady` fires once the mark has

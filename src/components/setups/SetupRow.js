@@ -15,8 +15,9 @@ const SetupRow = ({ setup, isLocked, onPress, onRename, onDelete }) => {
   const description = describeSetup(setup);
   const label = `Load ${setup.name}`;
 
-  const loadButton = (
+  const renderLoadButton = (isDisabled) => (
     <Touchable
+      disabled={isDisabled}
       aria-label={isLocked ? getLockedLabel(label) : label}
       accessibilityHint={description}
       onPress={onPress}
@@ -33,26 +34,30 @@ const SetupRow = ({ setup, isLocked, onPress, onRename, onDelete }) => {
     </Touchable>
   );
 
+  const renderRow = (isSwiping) => (
+    <View style={styles.row}>
+      {renderLoadButton(isSwiping)}
+      <AppIconButton
+        icon="pencil-outline"
+        label={`Rename ${setup.name}`}
+        disabled={isSwiping}
+        onPress={onRename}
+      />
+      <AppIconButton
+        icon="trash-can-outline"
+        label={`Delete ${setup.name}`}
+        disabled={isSwiping}
+        onPress={onDelete}
+      />
+    </View>
+  );
+
   return (
     <SurfaceCard style={styles.card}>
       {isLocked ? (
-        <View style={styles.row}>{loadButton}</View>
+        <View style={styles.row}>{renderLoadButton(false)}</View>
       ) : (
-        <SwipeToDelete onDelete={onDelete}>
-          <View style={styles.row}>
-            {loadButton}
-            <AppIconButton
-              icon="pencil-outline"
-              label={`Rename ${setup.name}`}
-              onPress={onRename}
-            />
-            <AppIconButton
-              icon="trash-can-outline"
-              label={`Delete ${setup.name}`}
-              onPress={onDelete}
-            />
-          </View>
-        </SwipeToDelete>
+        <SwipeToDelete onDelete={onDelete} renderRow={renderRow} />
       )}
     </SurfaceCard>
   );
