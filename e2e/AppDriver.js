@@ -51,6 +51,13 @@ export class AppDriver {
     await this.pressButton("Save setup");
   }
 
+  /** Stops timers and frames. `page.clock.install()` must precede `openScenario`. */
+  async pauseClock() {
+    await this.page.clock.pauseAt(
+      (await this.page.evaluate(() => Date.now())) + 5000,
+    );
+  }
+
   /** Restarts the app eight days from now. */
   async expireTrial() {
     await this.page.clock.install({ time: addDays(new Date(), 8) });

@@ -36,10 +36,5 @@ export const captureShareImage = async (app, stateName) => {
   );
 };
 
-/** Stops the page's timers and frames, so that a toast or an animation holds still. */
-export const pauseClock = async (page) => {
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 500);
-};
-
 export const scrollIntoView = (locator) => () =>
   locator.evaluate((element) => element.scrollIntoView());

@@ -1,5 +1,5 @@
 import { expect, test } from "../fixtures";
-import { captureState, pauseClock, scrollIntoView } from "./capture";
+import { captureState, scrollIntoView } from "./capture";
 
 const openProScreen = async (app, scenario) => {
   await app.openScenario(scenario);
@@ -33,7 +33,7 @@ test("first run", async ({ app }) => {
 test("purchase", async ({ app, page }) => {
   await page.clock.install();
   await app.openScenario("free");
-  await pauseClock(page);
+  await app.pauseClock();
   await app.pressButton("Advertisement: Fairfall Pro");
   await captureState(app, "pro-loading");
   await page.clock.resume();
@@ -43,7 +43,7 @@ test("purchase", async ({ app, page }) => {
     showToast(app, "Restore purchase"),
   );
   await expect(page.getByRole("alert")).toBeHidden();
-  await pauseClock(page);
+  await app.pauseClock();
   await app.pressButton("Buy for $3.99");
   await captureState(app, "pro-buying");
   await page.clock.resume();
