@@ -88,6 +88,12 @@ test("twelve players fit a 360 pt phone", async ({ app, page }) => {
   }
 });
 
+test("Add stays in view as the column grows", async ({ app }) => {
+  await app.pressButton("Add player", 7);
+
+  await expect(app.getButton("Add player")).toBeInViewport({ ratio: 0.99 });
+});
+
 test("Return moves to the next field", async ({ app }) => {
   await app.getField("Player 4").press("Enter");
 

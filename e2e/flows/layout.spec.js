@@ -25,6 +25,12 @@ test("all seven die types are in view above the banner", async ({
   }
 });
 
+test("the dice stepper is in view above the banner", async ({ app }) => {
+  await app.openScenario("free");
+
+  await expect(app.getButton("Increase dice count")).toBeInViewport(FULLY);
+});
+
 test("twelve dice, their total and their breakdown are in view", async ({
   app,
   page,

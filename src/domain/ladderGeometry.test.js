@@ -44,7 +44,7 @@ describe("getPathGeometry", () => {
 
   it("measures a path without rungs as the height of its line", () => {
     expect(getPathGeometry(getLadderLayout(2, 300, 400), [], 0)).toMatchObject({
-      svgPath: "M80 60L80 360",
+      svgPath: "M75 60L75 360",
       length: 300,
     });
   });
@@ -56,6 +56,6 @@ describe("getPathGeometry", () => {
       0,
     );
 
-    expect(length).toBeCloseTo(300 + 140 - 7, 0);
+    expect(length).toBeCloseTo(300 + 150 - 7, 0);
   });
 });

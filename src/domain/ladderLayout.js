@@ -3,7 +3,7 @@ import { LADDER_ROW_COUNT } from "../config/limits";
 export const PLAYER_LABEL_HEIGHT = 18;
 
 const MIN_SLOT_WIDTH = 45;
-const MAX_COLUMN_PITCH = 140;
+const MAX_COLUMN_PITCH = 220;
 const STAGGER_GAP = 5;
 /** Room between neighboring slots, through which a staggered column's line passes. */
 const STAGGERED_SLOT_GAP = 7;

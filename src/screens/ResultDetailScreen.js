@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppIconButton from "../components/common/AppIconButton";
 import NoteCard from "../components/common/NoteCard";
 import Overline from "../components/common/Overline";
@@ -11,7 +11,7 @@ import ResultView from "../components/results/ResultView";
 import { SPACING } from "../config/layout";
 import { TOOL_DISPLAY } from "../config/tools";
 import { listEntrants } from "../domain/names";
-import { formatList } from "../domain/text";
+import { formatCount, formatList } from "../domain/text";
 import { formatDateTime } from "../domain/time";
 import { useResultDeletion } from "../hooks/useResultDeletion";
 import { useScreenSize } from "../hooks/useScreenSize";
@@ -38,13 +38,19 @@ const ResultDetailScreen = ({ navigation, route }) => {
         <LadderReplay result={result} />
       ) : (
         <ScrollBody>
-          <ResultView result={result} width={contentWidth} />
+          <View style={styles.result}>
+            <ResultView result={result} width={contentWidth} />
+          </View>
           {result.tool === "names" && (
             <NoteCard
               title="Who was in the draw"
               text={formatList(listEntrants(result.input))}
             />
           )}
+          <NoteCard
+            title="How it was drawn"
+            text={`It took ${formatCount(result.draws.length, "draw")} from this device's cryptographic random source. Tap Fairness to check each one.`}
+          />
         </ScrollBody>
       )}
     </>
@@ -68,6 +74,7 @@ const ResultDetailScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
+  result: { minHeight: 440 },
   date: { paddingLeft: SPACING.xs },
 });
 

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+import { SPACING } from "../../config/layout";
 import AppText from "./AppText";
 import ButtonPair from "./ButtonPair";
 import TopSheet from "./TopSheet";
@@ -24,9 +26,15 @@ const ConfirmSheet = ({ title, message, confirmLabel, onConfirm, onClose }) => {
         />
       }
     >
-      <AppText tone="secondaryText">{message}</AppText>
+      <AppText tone="secondaryText" style={styles.message}>
+        {message}
+      </AppText>
     </TopSheet>
   );
 };
+
+const styles = StyleSheet.create({
+  message: { marginBottom: SPACING.sm },
+});
 
 export default ConfirmSheet;

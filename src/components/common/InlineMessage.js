@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../config/layout";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useScreenSize } from "../../hooks/useScreenSize";
 import AppIcon from "./AppIcon";
 import AppText from "./AppText";
 import ControlLabel from "./ControlLabel";
@@ -24,6 +25,7 @@ const SEVERITY_STYLES = {
 /** A message beside its cause, announced when it appears. `action` is `{ label, onPress }`. */
 const InlineMessage = ({ message, severity = "error", action }) => {
   const { colors } = useTheme();
+  const { hasLargeText } = useScreenSize();
   const { icon, fill, tone } = SEVERITY_STYLES[severity];
 
   useAnnouncement(message);
@@ -43,7 +45,7 @@ const InlineMessage = ({ message, severity = "error", action }) => {
         <Touchable
           aria-label={action.label}
           onPress={action.onPress}
-          style={styles.action}
+          style={[styles.action, hasLargeText && styles.actionOnOwnLine]}
         >
           <ControlLabel tone={tone} style={styles.actionLabel}>
             {action.label}
@@ -57,8 +59,9 @@ const InlineMessage = ({ message, severity = "error", action }) => {
 const styles = StyleSheet.create({
   container: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.input,
   },
@@ -69,6 +72,7 @@ const styles = StyleSheet.create({
     alignItems: "flex-end",
     justifyContent: "center",
   },
+  actionOnOwnLine: { width: "100%" },
   actionLabel: { textDecorationLine: "underline" },
 });
 

@@ -1,10 +1,13 @@
-import { createContext, useCallback, useImperativeHandle, useRef } from "react";
+import { createContext, useImperativeHandle, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { CONTENT_COLUMN, SPACING } from "../../config/layout";
 import { useScreenSize } from "../../hooks/useScreenSize";
 
-/** A function that a text input calls with itself on focus, and with null on blur. */
-export const FocusedInputContext = createContext(() => {});
+/**
+ * `revealView(view)` scrolls down until a descendant is in view. A text input calls
+ * `setFocusedInput` with itself on focus, and with null on blur.
+ */
+export const ScrollBodyContext = createContext(null);
 
 /**
  * A screen's scrolling column, at least as tall as its viewport. It keeps the
@@ -22,20 +25,24 @@ const ScrollBody = ({ ref, onLayout, children }) => {
     scrollToOffset: (y) => scrollViewRef.current.scrollTo({ y }),
   }));
 
-  const revealInput = useCallback((input) => {
-    focusedInputRef.current = input;
-    input?.measureLayout(contentRef.current, (left, top, width, height) => {
+  const revealView = (view) => {
+    view?.measureLayout(contentRef.current, (left, top, width, height) => {
       const minScrollTop =
         top + height + SPACING.xl - viewportRef.current.height;
       if (viewportRef.current.top < minScrollTop) {
         scrollViewRef.current?.scrollTo({ y: minScrollTop });
       }
     });
-  }, []);
+  };
+
+  const setFocusedInput = (input) => {
+    focusedInputRef.current = input;
+    revealView(input);
+  };
 
   const handleLayout = (event) => {
     viewportRef.current.height = event.nativeEvent.layout.height;
-    revealInput(focusedInputRef.current);
+    revealView(focusedInputRef.current);
     onLayout?.(event);
   };
 
@@ -58,9 +65,9 @@ const ScrollBody = ({ ref, onLayout, children }) => {
         collapsable={false}
         style={[styles.content, isShort && styles.shortContent]}
       >
-        <FocusedInputContext value={revealInput}>
+        <ScrollBodyContext value={{ revealView, setFocusedInput }}>
           {children}
-        </FocusedInputContext>
+        </ScrollBodyContext>
       </View>
     </ScrollView>
   );

@@ -2,7 +2,7 @@ import { useContext, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../config/layout";
-import { FocusedInputContext } from "./ScrollBody";
+import { ScrollBodyContext } from "./ScrollBody";
 
 /** `label` is the accessibility label; `left` and `right` sit inside the border. */
 const TextField = ({
@@ -16,7 +16,7 @@ const TextField = ({
   ...inputProps
 }) => {
   const { colors, fonts, dark } = useTheme();
-  const reportFocusedInput = useContext(FocusedInputContext);
+  const { setFocusedInput } = useContext(ScrollBodyContext);
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -24,7 +24,7 @@ const TextField = ({
 
   const handleFocusChange = (hasFocus) => {
     setIsFocused(hasFocus);
-    reportFocusedInput(hasFocus ? inputRef.current : null);
+    setFocusedInput(hasFocus ? inputRef.current : null);
   };
 
   return (

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import {
   CONTENT_COLUMN,
@@ -20,7 +20,8 @@ const ToastCard = ({ message, isError, onUndo, onHide }) => {
   };
 
   return (
-    <View style={CONTENT_COLUMN}>
+    // A toast covers the header, so a tap dismisses it.
+    <Pressable accessible={false} onPress={onHide} style={CONTENT_COLUMN}>
       <View
         style={[
           styles.card,
@@ -46,7 +47,7 @@ const ToastCard = ({ message, isError, onUndo, onHide }) => {
           </Touchable>
         )}
       </View>
-    </View>
+    </Pressable>
   );
 };
 

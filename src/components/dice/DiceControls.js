@@ -15,7 +15,8 @@ import DieTypeControl from "./DieTypeControl";
 /** `onChange` receives the changed fields of `input`. */
 const DiceControls = ({ input, limits, onChange }) => {
   const navigation = useNavigation();
-  const { isShort, isNarrow } = useScreenSize();
+  const { isShort, isNarrow, hasLargeText } = useScreenSize();
+  const showsIcons = !isNarrow && !hasLargeText;
   const [openSheet, setOpenSheet] = useState(null);
   const isCustom = isCustomDie(input.sides);
 
@@ -32,10 +33,10 @@ const DiceControls = ({ input, limits, onChange }) => {
         sides={input.sides}
         onChange={(sides) => onChange({ sides })}
       />
-      <View style={styles.row}>
+      <View style={[styles.row, isNarrow && styles.narrowRow]}>
         <AppChip
           label="Custom"
-          icon={isNarrow ? undefined : "tune-variant"}
+          icon={showsIcons ? "tune-variant" : undefined}
           isSelected={isCustom}
           isLocked={!limits.allowsCustomDice}
           style={styles.chip}
@@ -47,7 +48,7 @@ const DiceControls = ({ input, limits, onChange }) => {
         />
         <AppChip
           label="Options"
-          icon={isNarrow ? undefined : "plus-minus-variant"}
+          icon={showsIcons ? "plus-minus-variant" : undefined}
           isSelected={hasDiceOptions(input)}
           style={styles.chip}
           onPress={() => setOpenSheet("options")}
@@ -93,6 +94,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 6,
   },
+  narrowRow: { gap: 3 },
   chip: { flexGrow: 1 },
 });
 

@@ -21,7 +21,7 @@ const SIZES = {
     totalHeight: 88,
     breakdownVariant: "body",
     lineHeight: 21,
-    minTrayHeight: 150,
+    minTrayHeight: 90,
   },
   short: {
     totalFontSize: 44,

@@ -5,6 +5,7 @@ import { RADIUS, SPACING } from "../../config/layout";
 import { TOOL_DISPLAY } from "../../config/tools";
 import { describeResult } from "../../domain/resultDescription";
 import { formatTime } from "../../domain/time";
+import { useScreenSize } from "../../hooks/useScreenSize";
 import ControlLabel from "../common/ControlLabel";
 import ListRow from "../common/ListRow";
 import SwipeToDelete from "../common/SwipeToDelete";
@@ -15,6 +16,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
 /** The rows of one day join into a card, which `isFirst` and `isLast` round off. */
 const HistoryRow = ({ result, isFirst, isLast, onOpen, onDelete }) => {
   const { colors } = useTheme();
+  const { hasLargeText } = useScreenSize();
   const { title, subtitle } = describeResult(result);
   const time = formatTime(result.createdAt);
 
@@ -36,7 +38,7 @@ const HistoryRow = ({ result, isFirst, isLast, onOpen, onDelete }) => {
         icon={TOOL_DISPLAY[result.tool].icon}
         title={title}
         description={subtitle}
-        numberOfLines={1}
+        numberOfLines={hasLargeText ? 2 : 1}
       >
         <ControlLabel variant="caption" tone="secondaryText">
           {time}

@@ -1,18 +1,13 @@
-import { useImperativeHandle, useRef } from "react";
+import { useContext, useImperativeHandle, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../config/layout";
 import { MIN_LADDER_PLAYERS, PRO_LIMITS } from "../../config/limits";
-import { getPlaceholder, LADDER_COLUMNS } from "../../domain/ladderInput";
-import { isNameTooLong } from "../../domain/nameList";
-import { useScreenSize } from "../../hooks/useScreenSize";
+import { LADDER_COLUMNS } from "../../domain/ladderInput";
 import AppChip from "../common/AppChip";
 import AppIconButton from "../common/AppIconButton";
 import AppText from "../common/AppText";
-import TextField from "../common/TextField";
-import PlayerBadge from "./PlayerBadge";
-
-/** The remove button is narrower than a touch target, to leave room for the name. */
-const REMOVE_HIT_SLOP = { left: 6, right: 8 };
+import { ScrollBodyContext } from "../common/ScrollBody";
+import EntryField from "./EntryField";
 
 /**
  * The Players or the Prizes column. `entries` is the typed text and `names` the
@@ -31,7 +26,9 @@ const EntryColumn = ({
   onLockedAdd,
   onSubmitLast,
 }) => {
-  const { isNarrow } = useScreenSize();
+  const { revealView } = useContext(ScrollBodyContext);
+  const buttonsRef = useRef(null);
+  const isAddingRef = useRef(false);
   const fieldsRef = useRef([]);
   const { title, noun } = LADDER_COLUMNS[column];
   const isFull = entries.length >= maxCount;
@@ -41,45 +38,35 @@ const EntryColumn = ({
     focusFirstField: () => fieldsRef.current[0].focus(),
   }));
 
+  const handleAdd = () => {
+    isAddingRef.current = true;
+    onChange([...entries, ""]);
+  };
+
+  // A new field pushes Add down; it stays in view for the next tap.
+  const handleLayout = () => {
+    if (isAddingRef.current) {
+      isAddingRef.current = false;
+      revealView(buttonsRef.current);
+    }
+  };
+
   const renderField = (text, index) => {
-    const placeholder = getPlaceholder(column, index);
     const isLast = index === entries.length - 1;
     return (
-      <TextField
+      <EntryField
         key={index}
         ref={(field) => {
           fieldsRef.current[index] = field;
         }}
-        label={placeholder}
-        placeholder={placeholder}
+        column={column}
+        index={index}
+        name={names[index]}
         value={text}
-        hasError={isNameTooLong(names[index])}
-        autoCapitalize={column === "players" ? "words" : "sentences"}
+        canRemove={entries.length > MIN_LADDER_PLAYERS}
         returnKeyType={isLast && column === "prizes" ? "done" : "next"}
-        submitBehavior="submit"
-        style={column === "players" && styles.playerField}
-        inputStyle={[styles.input, column === "players" && styles.playerInput]}
-        left={
-          column === "players" && (
-            <PlayerBadge
-              name={names[index]}
-              playerIndex={index}
-              size={isNarrow ? 24 : 28}
-            />
-          )
-        }
-        right={
-          <AppIconButton
-            icon="close"
-            size={18}
-            label={`Remove ${noun} ${index + 1}`}
-            disabled={entries.length <= MIN_LADDER_PLAYERS}
-            hitSlop={REMOVE_HIT_SLOP}
-            style={styles.removeButton}
-            onPress={() =>
-              onChange(entries.filter((_, entryIndex) => entryIndex !== index))
-            }
-          />
+        onRemove={() =>
+          onChange(entries.filter((_, entryIndex) => entryIndex !== index))
         }
         onChangeText={(newText) =>
           onChange(
@@ -96,7 +83,7 @@ const EntryColumn = ({
   };
 
   return (
-    <View style={[styles.column, style]}>
+    <View style={[styles.column, style]} onLayout={handleLayout}>
       <View style={styles.header}>
         <AppText role="heading" variant="subtitle">
           {title}
@@ -109,7 +96,7 @@ const EntryColumn = ({
         </AppText>
       </View>
       {entries.map(renderField)}
-      <View style={styles.buttons}>
+      <View ref={buttonsRef} collapsable={false} style={styles.buttons}>
         <AppChip
           variant="tonal"
           label="Add"
@@ -118,7 +105,7 @@ const EntryColumn = ({
           isLocked={isAddLocked}
           disabled={isFull && !isAddLocked}
           style={styles.addButton}
-          onPress={isAddLocked ? onLockedAdd : () => onChange([...entries, ""])}
+          onPress={isAddLocked ? onLockedAdd : handleAdd}
         />
         <AppIconButton
           isTonal
@@ -139,10 +126,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     paddingHorizontal: SPACING.xs,
   },
-  playerField: { paddingLeft: 6 },
-  input: { paddingLeft: SPACING.md, paddingRight: 0 },
-  playerInput: { paddingLeft: 6 },
-  removeButton: { width: 30 },
   buttons: { flexDirection: "row", gap: 6 },
   addButton: { flex: 1 },
 });

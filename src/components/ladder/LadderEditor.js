@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
 import {
   applyPreset,
   equalizeCounts,
@@ -61,6 +62,7 @@ const LadderEditor = ({
       <ScrollBody onLayout={onViewportLayout}>
         {!isShort && (
           <LadderHeadline
+            style={styles.headline}
             overline="Ladder draw"
             title={`A 1 in ${input.players.length} chance at each prize`}
           />
@@ -96,5 +98,9 @@ const LadderEditor = ({
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  headline: { flexGrow: 1 },
+});
 
 export default LadderEditor;

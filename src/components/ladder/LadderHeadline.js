@@ -6,8 +6,8 @@ import Overline from "../common/Overline";
 
 export const LADDER_HEADLINE_HEIGHT = 66;
 
-const LadderHeadline = ({ overline, title, numberOfLines }) => (
-  <HeroCard accessible style={styles.card}>
+const LadderHeadline = ({ overline, title, numberOfLines, style }) => (
+  <HeroCard accessible style={[styles.card, style]}>
     <Overline tone="onHeroVariant">{overline}</Overline>
     <AppText
       variant="heading"

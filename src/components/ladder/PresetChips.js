@@ -10,14 +10,14 @@ const PRESET_ICONS = {
 };
 
 const PresetChips = ({ presetId, onSelect }) => {
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, hasLargeText } = useScreenSize();
   return (
     <View style={styles.row}>
       {Object.entries(PRIZE_PRESETS).map(([id, { label }]) => (
         <AppChip
           key={id}
           label={label}
-          icon={isNarrow ? undefined : PRESET_ICONS[id]}
+          icon={isNarrow || hasLargeText ? undefined : PRESET_ICONS[id]}
           isSelected={id === presetId}
           accessibilityHint="Fills in the prizes"
           onPress={() => onSelect(id)}

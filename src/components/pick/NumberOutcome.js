@@ -1,13 +1,21 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { RADIUS, SPACING } from "../../config/layout";
+import { CONTROL_MAX_FONT_SCALE, RADIUS, SPACING } from "../../config/layout";
+import { TEXT_VARIANTS } from "../../config/theme";
 import { formatInteger } from "../../domain/text";
 import AppText from "../common/AppText";
 import ResultText from "../results/ResultText";
 
 const MAX_FONT_SIZE = 72;
 const CHARACTER_WIDTH_EM = 0.58;
-const MAX_LARGE_TILE_COUNT = 12;
+const TILE_PADDING = 12;
+
+const getTileVariant = (characterCount) => {
+  if (characterCount <= 18) {
+    return "result";
+  }
+  return characterCount <= 60 ? "title" : "bodyStrong";
+};
 
 /** One number as large as `width` allows, or several as tiles. */
 const NumberOutcome = ({ items, totalCount, width }) => {
@@ -28,15 +36,27 @@ const NumberOutcome = ({ items, totalCount, width }) => {
       </ResultText>
     );
   }
+
+  const longestLength = Math.max(2, ...texts.map((text) => text.length));
+  const variant = getTileVariant(totalCount * longestLength);
+  // Separators are narrower than digits, so long numbers average less per character.
+  const textWidth =
+    TEXT_VARIANTS[variant].fontSize * (0.5 * longestLength + 0.3);
+  const tileStyle = {
+    minWidth: textWidth + 2 * TILE_PADDING,
+    backgroundColor: colors.surface,
+  };
+
   return (
     <View style={styles.tiles}>
       {texts.map((text, index) => (
         <AppText
           key={index}
           testID="pick-item"
-          variant={totalCount <= MAX_LARGE_TILE_COUNT ? "title" : "bodyStrong"}
+          variant={variant}
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
           align="center"
-          style={[styles.tile, { backgroundColor: colors.surface }]}
+          style={[styles.tile, tileStyle]}
         >
           {text}
         </AppText>
@@ -53,8 +73,8 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   tile: {
-    minWidth: 54,
-    padding: SPACING.sm + 2,
+    paddingHorizontal: TILE_PADDING,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.input,
     overflow: "hidden",
   },

@@ -43,7 +43,7 @@ const ProHero = ({ tier, trialDaysLeft }) => {
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    maxHeight: 420,
+
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.sm,

@@ -10,7 +10,7 @@ import ResultView from "./ResultView";
 const MIN_WIDTH = 420;
 /** The card area, in square points, that one character of a summary takes on average. */
 const AREA_PER_CHARACTER = 330;
-const ASPECT_RATIO = 2 / 3;
+const ASPECT_RATIO = 3 / 4;
 
 /** A long result gets a wider card with more columns instead of a very tall one. */
 const getCardWidth = ({ summary }) =>
