@@ -1,9 +1,11 @@
 import { useEffect, useEffectEvent, useRef } from "react";
+import { useServices } from "../context/ServicesContext";
 import { describeAssignment, listAssignments } from "../domain/ladder";
 import { useResultFeedback } from "./useResultFeedback";
 
 /** Announces each reveal once. Auto-speak starts with the last one. */
-export const useLadderFeedback = (result, revealedPlayers) => {
+export const useLadderFeedback = (result, { mode, revealedPlayers }) => {
+  const { announcer } = useServices();
   const { presentStep, presentResult } = useResultFeedback();
   const presentedCountRef = useRef(0);
 
@@ -23,7 +25,12 @@ export const useLadderFeedback = (result, revealedPlayers) => {
 
   useEffect(() => {
     presentedCountRef.current = 0;
-  }, [result]);
+    if (mode === "tap") {
+      announcer.announceMessage(
+        "The ladder is ready. Choose a player to reveal.",
+      );
+    }
+  }, [result, mode, announcer]);
 
   const revealedCount = revealedPlayers.length;
   useEffect(() => {

@@ -39,6 +39,15 @@ it("shows a long result whole", async () => {
   );
 });
 
+it("stops its speech when it closes", async () => {
+  const app = await openDetail("order");
+  await pressButton("Speak");
+
+  await pressButton("Back");
+
+  expect(app.speechEngine.isSpeaking).toBe(false);
+});
+
 it("lists who was in a name draw", async () => {
   await openDetail("names", {
     input: {

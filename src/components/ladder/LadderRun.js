@@ -34,7 +34,7 @@ const LadderRun = ({
 }) => {
   const [playback, dispatch] = useLadderPlayback(result, playMode);
   const isFinished = isPlaybackFinished(playback);
-  useLadderFeedback(result, playback.revealedPlayers);
+  useLadderFeedback(result, playback);
 
   return (
     <>

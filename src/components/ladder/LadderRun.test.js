@@ -118,6 +118,14 @@ describe("playing all in turn", () => {
 });
 
 describe("tapping to reveal", () => {
+  it("tells a screen reader what to do next", async () => {
+    const app = await runLadder({ ladderInput: { playMode: "tap" } });
+
+    expect(app.getAnnouncements()).toEqual([
+      "The ladder is ready. Choose a player to reveal.",
+    ]);
+  });
+
   it("uncovers only the tapped player's prize", async () => {
     await runLadder({ ladderInput: { playMode: "tap" } });
 

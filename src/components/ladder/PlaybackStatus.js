@@ -1,5 +1,5 @@
-import LadderHeadline from "./LadderHeadline";
 import { formatAssignment } from "../../domain/ladder";
+import LadderHeadline from "./LadderHeadline";
 
 const describeProgress = ({
   mode,

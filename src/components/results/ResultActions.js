@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
 import { useShareResult } from "../../context/ShareContext";
 import { useSpeech } from "../../context/SpeechContext";
@@ -16,6 +17,10 @@ const ResultActions = ({ result, variant = "hero" }) => {
     disabled: result === null,
     style: styles.action,
   };
+
+  // Speech must not outlast the only button that stops it.
+  const handleUnmount = useEffectEvent(() => isSpeaking && stopSpeech());
+  useEffect(() => () => handleUnmount(), []);
 
   return (
     <View testID={resultId && `result-actions-${resultId}`} style={styles.row}>
