@@ -1,4 +1,5 @@
 import { subDays } from "date-fns/subDays";
+import { STATE_KEYS } from "../src/config/stateKeys";
 import { openStorage } from "../src/storage/openStorage";
 import { seedHistory } from "./seedHistory";
 
@@ -37,7 +38,10 @@ export const getScenario = (name) => {
   return SCENARIOS[name];
 };
 
-/** Performs the app's first run on `connection` as of `installedDaysAgo`, with any history. */
+/**
+ * Performs the app's first run on `connection` as of `installedDaysAgo`, with any
+ * history. Resolves to the stored entitlement.
+ */
 export const seedScenario = async (
   connection,
   { installedDaysAgo, resultCount },
@@ -51,4 +55,5 @@ export const seedScenario = async (
   if (resultCount && !hasEverSavedResult) {
     await seedHistory(storage, { resultCount, readRandomBytes, now });
   }
+  return storage.state.getValue(STATE_KEYS.entitlement);
 };

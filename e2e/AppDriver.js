@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { addDays } from "date-fns/addDays";
+import { readFile } from "node:fs/promises";
 
 /** Drives the browser preview through the labels that a user sees or hears. */
 export class AppDriver {
@@ -40,9 +41,18 @@ export class AppDriver {
 
   /** Presses a tool's main button and waits for its result to be revealed. */
   async runTool(buttonName) {
+    const resultActions = this.page.getByTestId(/^result-actions-/);
+    const listResultIds = () =>
+      resultActions.evaluateAll((rows) =>
+        rows.map((row) => row.dataset.testid),
+      );
+    const previousIds = await listResultIds();
     await this.pressButton(buttonName);
-    await expect(this.getButton("Share")).toBeDisabled();
-    await expect(this.getButton("Share")).toBeEnabled();
+    await expect
+      .poll(async () =>
+        (await listResultIds()).some((id) => !previousIds.includes(id)),
+      )
+      .toBe(true);
   }
 
   async saveSetup(name) {
@@ -85,15 +95,10 @@ export class AppDriver {
     await this.pressButton("Done");
   }
 
-  /** Presses Share and returns the PNG. Headless Chromium has no share sheet of its own. */
+  /** Presses Share and returns the PNG that the preview downloads. */
   async shareImage() {
-    await this.page.evaluate(() => {
-      window.sharedUrl = new Promise((resolve) => {
-        navigator.share = async ({ url }) => resolve(url);
-      });
-    });
+    const download = this.page.waitForEvent("download");
     await this.pressButton("Share");
-    const dataUrl = await this.page.evaluate(() => window.sharedUrl);
-    return Buffer.from(dataUrl.split(",")[1], "base64");
+    return readFile(await (await download).path());
   }
 }

@@ -1,11 +1,12 @@
 import Constants from "expo-constants";
 import { getRandomValues } from "expo-crypto";
+import { shareAsync } from "expo-sharing";
 import * as Speech from "expo-speech";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { createAnnouncer } from "./announcer";
 import { playHaptic } from "./haptics";
 import { createRandomByteReader } from "./randomBytes";
-import { shareView } from "./share";
+import { createViewSharer } from "./share";
 import { createSpeech } from "./speech";
 
 /**
@@ -17,7 +18,7 @@ export const createDeviceServices = () => ({
   readRandomBytes: createRandomByteReader(getRandomValues),
   speech: createSpeech(Speech),
   announcer: createAnnouncer(),
-  shareView,
+  shareView: createViewSharer(shareAsync),
   playHaptic,
   hideSplashScreen,
   appVersion: Constants.expoConfig.version,

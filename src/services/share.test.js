@@ -1,16 +1,17 @@
-import { shareAsync } from "expo-sharing";
 import { captureRef } from "react-native-view-shot";
-import { shareView } from "./share";
+import { createViewSharer } from "./share";
 
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("react-native-view-shot", () => ({
   captureRef: jest.fn(async () => "file:///cache/result.png"),
 }));
 
+const shareFile = jest.fn();
+const shareView = createViewSharer(shareFile);
+
 it("shares the captured file as a PNG", async () => {
   await shareView({ current: 1 });
 
-  expect(shareAsync).toHaveBeenCalledWith(
+  expect(shareFile).toHaveBeenCalledWith(
     "file:///cache/result.png",
     expect.objectContaining({ mimeType: "image/png" }),
   );
