@@ -41,7 +41,7 @@ export const splitInlineList = (text) =>
   text.split(INLINE_SEPARATOR).map(normalizeName).filter(Boolean);
 
 /** The indexes of entries that repeat an earlier entry. */
-export const findDuplicateIndexes = (names) => {
+const findDuplicateIndexes = (names) => {
   const seenKeys = new Set();
   const duplicateIndexes = [];
   names.map(getNameKey).forEach((key, index) => {

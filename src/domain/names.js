@@ -7,7 +7,7 @@ import { assertIntegerInRange, InputError } from "./validation";
 export const POOL_EMPTY_MESSAGE = "All names drawn";
 
 /** Multiset difference: each item of `removedNames` removes one entry of `names`. */
-export const subtractNames = (names, removedNames) => {
+const subtractNames = (names, removedNames) => {
   const removalCounts = new Map();
   for (const key of removedNames.map(getNameKey)) {
     removalCounts.set(key, (removalCounts.get(key) ?? 0) + 1);

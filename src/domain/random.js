@@ -1,7 +1,7 @@
 import { assertIntegerInRange } from "./validation";
 
 export const UINT32_VALUE_COUNT = 2 ** 32;
-export const BYTES_PER_VALUE = 4;
+const BYTES_PER_VALUE = 4;
 
 const HEX_BY_BYTE = Array.from({ length: 256 }, (_, byte) =>
   byte.toString(16).padStart(2, "0"),
