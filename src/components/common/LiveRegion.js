@@ -23,6 +23,8 @@ const LiveRegion = () => {
     <Text
       testID="live-region"
       accessibilityLiveRegion="polite"
+      // At 1 pt wide, a long message would otherwise be laid out as thousands of lines.
+      numberOfLines={1}
       style={styles.text}
     >
       {text}
