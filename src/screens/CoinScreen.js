@@ -8,9 +8,11 @@ import TabScreen from "../components/common/TabScreen";
 import { STATE_KEYS } from "../config/stateKeys";
 import { formatStreak, INITIAL_COIN_STATE } from "../domain/coin";
 import { formatInteger } from "../domain/text";
+import { useScreenSize } from "../hooks/useScreenSize";
 import { useToolResult } from "../hooks/useToolResult";
 
 const CoinScreen = () => {
+  const { contentWidth } = useScreenSize();
   const { result, isAnimating, toolState, runTool, resetToolState } =
     useToolResult("coin", {
       animationMs: FLIP_MS,
@@ -25,6 +27,7 @@ const CoinScreen = () => {
       <ScrollBody>
         <CoinResultView
           result={result}
+          width={contentWidth}
           isAnimating={isAnimating}
           onFlip={handleFlip}
         />

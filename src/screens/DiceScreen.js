@@ -17,9 +17,11 @@ import {
 } from "../domain/dice";
 import { useLoadedSetup } from "../hooks/useLoadedSetup";
 import { useRememberedInput } from "../hooks/useRememberedInput";
+import { useScreenSize } from "../hooks/useScreenSize";
 import { useToolResult } from "../hooks/useToolResult";
 
 const DiceScreen = () => {
+  const { contentWidth } = useScreenSize();
   const { limits } = useEntitlement();
   const [storedInput, setInput] = useRememberedInput(
     STATE_KEYS.diceInput,
@@ -49,6 +51,7 @@ const DiceScreen = () => {
       <ScrollBody>
         <DiceResultView
           result={result}
+          width={contentWidth}
           input={input}
           rollNumber={resultCount}
           isAnimating={isAnimating}

@@ -12,6 +12,7 @@ import CoinIllustration from "./CoinIllustration";
 /** A flip, or a prompt while `result` is null. The Coin tab also passes `onFlip`. */
 const CoinResultView = ({
   result,
+  width,
   isAnimating = false,
   isShareCard = false,
   onFlip,
@@ -32,6 +33,7 @@ const CoinResultView = ({
     >
       <IllustrationArea
         label={onFlip ? "Flip the coin" : result.summary}
+        cardWidth={width}
         minHeight={isShareCard ? 220 : 80}
         maxHeight={290}
         onPress={onFlip}

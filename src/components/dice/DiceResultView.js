@@ -42,6 +42,7 @@ const DiceResultView = ({
   result,
   input,
   rollNumber,
+  width,
   isAnimating = false,
   isShareCard = false,
   captionButton,
@@ -66,6 +67,7 @@ const DiceResultView = ({
     >
       <IllustrationArea
         label={onRoll ? "Roll the dice" : result.summary}
+        cardWidth={width}
         minHeight={isShareCard ? SHARE_TRAY_HEIGHT : sizes.minTrayHeight}
         maxHeight={Math.ceil(dice.count / 3) * MAX_TRAY_HEIGHT_PER_THREE_DICE}
         onPress={onRoll}

@@ -14,6 +14,7 @@ import ScrollBody from "../common/ScrollBody";
 import SegmentedControl from "../common/SegmentedControl";
 import EntryColumns from "./EntryColumns";
 import LadderHeadline from "./LadderHeadline";
+import LadderIllustration from "./LadderIllustration";
 import PresetChips from "./PresetChips";
 
 const PLAY_MODES = [
@@ -65,7 +66,9 @@ const LadderEditor = ({
             style={styles.headline}
             overline="Ladder draw"
             title={`A 1 in ${input.players.length} chance at each prize`}
-          />
+          >
+            <LadderIllustration />
+          </LadderHeadline>
         )}
         <PresetChips presetId={input.presetId} onSelect={handleSelectPreset} />
         <EntryColumns

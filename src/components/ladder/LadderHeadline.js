@@ -6,8 +6,15 @@ import Overline from "../common/Overline";
 
 export const LADDER_HEADLINE_HEIGHT = 66;
 
-const LadderHeadline = ({ overline, title, numberOfLines, style }) => (
+const LadderHeadline = ({
+  overline,
+  title,
+  numberOfLines,
+  style,
+  children,
+}) => (
   <HeroCard accessible style={[styles.card, style]}>
+    {children}
     <Overline tone="onHeroVariant">{overline}</Overline>
     <AppText
       variant="heading"

@@ -4,7 +4,7 @@ import Svg, { G, Path } from "react-native-svg";
 import { getGridPath } from "../../domain/ladderGeometry";
 
 const PATH_WIDTH = 2.5;
-const DIMMED_OPACITY = 0.5;
+const DIMMED_OPACITY = 0.6;
 
 /** When dimmed, an opaque underlay keeps the path from blending with another. */
 const RevealedPath = ({ svgPath, playerIndex, isDimmed }) => {

@@ -1,12 +1,15 @@
 import { Pressable, StyleSheet, View } from "react-native";
+import { SPACING } from "../../config/layout";
 import { useLayoutSize } from "../../hooks/useLayoutSize";
 
 /**
  * Takes the hero's spare height and centers `renderContent({ width, height })` in
- * it. With `onPress` it is a button named `label`, and otherwise an image.
+ * it. With `onPress` it is a button named `label`, and otherwise an image. Until
+ * it is measured it assumes its size on a share card, which may be captured by then.
  */
 const IllustrationArea = ({
   label,
+  cardWidth,
   minHeight,
   maxHeight,
   renderContent,
@@ -22,7 +25,9 @@ const IllustrationArea = ({
       style={[styles.area, { minHeight, maxHeight }]}
     >
       <View style={styles.content}>
-        {renderContent(size ?? { width: minHeight, height: minHeight })}
+        {renderContent(
+          size ?? { width: cardWidth - 2 * SPACING.lg, height: minHeight },
+        )}
       </View>
     </Pressable>
   );

@@ -57,6 +57,7 @@ const ShareCard = ({ ref, result, onReady }) => {
 
 const styles = StyleSheet.create({
   card: {
+    minHeight: MIN_WIDTH,
     gap: SPACING.md,
     padding: SPACING.lg,
     backgroundColor: LIGHT_THEME.colors.background,
