@@ -92,6 +92,11 @@ describe("the columns", () => {
 });
 
 describe("the keyboard", () => {
+  const resizeViewport = (height) =>
+    fireEvent(screen.UNSAFE_getAllByType(ScrollView).at(-1), "layout", {
+      nativeEvent: { layout: { width: 390, height } },
+    });
+
   it.each([
     ["Player 1", "Player 2"],
     ["Player 4", "Prize 1"],
@@ -107,15 +112,10 @@ describe("the keyboard", () => {
     TextInput.prototype.measureLayout.mockImplementation((_, onMeasured) =>
       onMeasured(0, 400, 150, 44),
     );
-    const field = screen.getByLabelText("Player 4");
-    fireEvent(field, "layout", {
-      nativeEvent: { layout: { width: 390, height: 600 } },
-    });
-    fireEvent(field, "focus");
+    resizeViewport(600);
+    fireEvent(screen.getByLabelText("Player 4"), "focus");
 
-    fireEvent(field, "layout", {
-      nativeEvent: { layout: { width: 390, height: 300 } },
-    });
+    resizeViewport(300);
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 168 });
   });
