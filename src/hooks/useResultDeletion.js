@@ -5,18 +5,15 @@ import { useToast } from "./useToast";
 /** Returns `deleteResult(id)`, which offers Undo and resolves to whether it succeeded. */
 export const useResultDeletion = () => {
   const { results } = useServices().storage;
-  const { showInfo, attemptWrite } = useToast();
+  const { deleteWithUndo } = useToast();
 
   return useCallback(
     (id) =>
-      attemptWrite(async () => {
-        const deletedResult = await results.deleteResult(id);
-        if (deletedResult) {
-          showInfo("Result deleted", () =>
-            attemptWrite(() => results.restoreResult(deletedResult)),
-          );
-        }
+      deleteWithUndo({
+        message: "Result deleted",
+        deleteRecord: () => results.deleteResult(id),
+        restoreRecord: results.restoreResult,
       }),
-    [results, showInfo, attemptWrite],
+    [results, deleteWithUndo],
   );
 };

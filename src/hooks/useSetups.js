@@ -6,7 +6,7 @@ import { useToast } from "./useToast";
 /** The saved setups of the tools on the tab `tabName`. */
 export const useSetups = (tabName) => {
   const { storage, getNow } = useServices();
-  const { showInfo, attemptWrite } = useToast();
+  const { attemptWrite, deleteWithUndo } = useToast();
   const repository = storage.setups;
   const allSetups = useSyncExternalStore(
     storage.database.subscribeToCommits,
@@ -26,11 +26,10 @@ export const useSetups = (tabName) => {
   };
 
   const deleteSetup = (setup) =>
-    attemptWrite(async () => {
-      const pool = await repository.deleteSetup(setup.id);
-      showInfo(`Deleted “${setup.name}”`, () =>
-        attemptWrite(() => repository.restoreSetup(setup, pool)),
-      );
+    deleteWithUndo({
+      message: `Deleted “${setup.name}”`,
+      deleteRecord: () => repository.deleteSetup(setup.id),
+      restoreRecord: repository.restoreSetup,
     });
 
   return {

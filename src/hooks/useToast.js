@@ -41,6 +41,25 @@ export const useToast = () => {
       }
     };
 
-    return { showInfo, showError, hideToast: Toast.hide, attemptWrite };
+    /**
+     * `attemptWrite` for a deletion, with Undo in a toast that says `message`.
+     * `deleteRecord()` resolves to the argument of `restoreRecord`.
+     */
+    const deleteWithUndo = ({ message, deleteRecord, restoreRecord }) =>
+      attemptWrite(async () => {
+        const record = await deleteRecord();
+        // The second tap of a double tap finds nothing, and must not replace the Undo.
+        if (record) {
+          showInfo(message, () => attemptWrite(() => restoreRecord(record)));
+        }
+      });
+
+    return {
+      showInfo,
+      showError,
+      hideToast: Toast.hide,
+      attemptWrite,
+      deleteWithUndo,
+    };
   }, [announcer]);
 };

@@ -24,7 +24,7 @@ const useFrozenValue = (value, isFrozen) => {
  */
 export const useToolResult = (tool, { animationMs, stateKey }) => {
   const { database, state } = useServices().storage;
-  const { showInfo, attemptWrite } = useToast();
+  const { deleteWithUndo } = useToast();
   const saveResult = useToolRunner(tool, stateKey);
   const { isMotionReduced } = useSettings();
   const { presentResult } = useResultFeedback();
@@ -78,17 +78,16 @@ export const useToolResult = (tool, { animationMs, stateKey }) => {
 
   /** Deletes the tool's state and offers Undo in a toast that says `message`. */
   const resetToolState = (message) =>
-    attemptWrite(async () => {
-      const deletedState = await database.runDeletion((transaction) =>
-        state.deleteValue(transaction, stateKey),
-      );
-      clearResult();
-      // The second tap of a double tap finds nothing, and must not replace the Undo.
-      if (deletedState) {
-        showInfo(message, () =>
-          attemptWrite(() => state.saveValue(stateKey, deletedState)),
+    deleteWithUndo({
+      message,
+      deleteRecord: async () => {
+        const deletedState = await database.runDeletion((transaction) =>
+          state.deleteValue(transaction, stateKey),
         );
-      }
+        clearResult();
+        return deletedState;
+      },
+      restoreRecord: (deletedState) => state.saveValue(stateKey, deletedState),
     });
 
   return {

@@ -7,6 +7,7 @@ import {
   getScreenTitle,
   loadSetup,
   pressButton,
+  pressButtonRapidly,
   queryButton,
   saveSetup,
   selectOption,
@@ -135,6 +136,16 @@ describe("a class with one of three names drawn", () => {
   it("comes back with its pool when deletion is undone", async () => {
     await pressButton("Saved");
     await pressButton("Delete Class A");
+
+    await pressButton("Undo");
+    await pressButton("Load Class A");
+
+    expect(screen.getByText("2 of 3 left")).toBeOnTheScreen();
+  });
+
+  it("comes back with its pool when a double-tapped deletion is undone", async () => {
+    await pressButton("Saved");
+    await pressButtonRapidly("Delete Class A", 2);
 
     await pressButton("Undo");
     await pressButton("Load Class A");

@@ -57,17 +57,22 @@ export const loadSetupRepository = async (database, state) => {
       return writeSetup(transaction, setup, pool);
     });
 
-  /** Resolves to the setup's name pool, if it had one, for `restoreSetup`. */
+  /** Resolves to `{ setup, pool }` for `restoreSetup`, or to null if there was no such setup. */
   const deleteSetup = (id) =>
     database.runDeletion(async (transaction) => {
+      const setup = setups.find((candidate) => candidate.id === id);
+      if (!setup) {
+        return null;
+      }
       await transaction.connection.runAsync("DELETE FROM setups WHERE id = ?", [
         id,
       ]);
       await reloadOnCommit(transaction);
-      return state.deleteValue(transaction, getNamePoolKey(id));
+      const pool = await state.deleteValue(transaction, getNamePoolKey(id));
+      return { setup, pool };
     });
 
-  const restoreSetup = (setup, pool) =>
+  const restoreSetup = ({ setup, pool }) =>
     database.runTransaction((transaction) =>
       writeSetup(transaction, setup, pool),
     );
