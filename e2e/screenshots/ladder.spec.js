@@ -83,4 +83,19 @@ test("ladder on the free tier", async ({ app }) => {
     .getField("Players, one per line")
     .fill(createSampleNames(8).join("\n"));
   await captureState(app, "ladder-free-list-over-limit");
+  await app.pressButton("Close");
+  await captureState(app, "ladder-list-discard");
+});
+
+test("long ladder left from the trial", async ({ app }) => {
+  await app.openScenario("trial");
+  await app.pressButton("Continue");
+  await app.openTab("Ladder");
+  await app.pressButton("Ranking");
+  await app.pressButton("Add player", 4);
+  await app.pressButton("Run");
+  await captureState(app, "ladder-playing-in-turn");
+  await app.expireTrial();
+  await app.openTab("Ladder");
+  await captureState(app, "ladder-over-free-limit");
 });

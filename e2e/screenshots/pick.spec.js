@@ -95,6 +95,10 @@ test("saved setups", async ({ app, page }) => {
   await app.pressButton("Saved");
   await expect(page.getByRole("alert")).toBeHidden();
   await captureState(app, "setups-full");
+  await app.pressButton("Rename Class 4B");
+  await app.getField("Setup name").fill("Friday quiz");
+  await app.pressButton("Rename");
+  await captureState(app, "setups-rename-conflict");
 
   await app.expireTrial();
   await app.openTab("Pick");
