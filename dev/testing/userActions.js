@@ -28,7 +28,7 @@ export const getAlerts = () =>
 export const getTextsByTestId = (testId, options) =>
   screen.queryAllByTestId(testId, options).map(getTextContent);
 
-/** The title in the header of the screen on show. */
+/** The title in the header of the visible screen. */
 export const getScreenTitle = () =>
   getTextContent(screen.getAllByRole("heading")[0]);
 

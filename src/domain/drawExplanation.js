@@ -34,7 +34,7 @@ const explainNumbers = ({ payload: { min, values }, draws }) =>
     };
   });
 
-/** A remainder picks from the items still in play, counting from 0. */
+/** A remainder is a zero-based index into the remaining items. */
 const explainSelection = (title, draw, detail) => ({
   title,
   outcome: `#${getRemainder(draw) + 1}`,

@@ -5,7 +5,7 @@
  * Phases:
  * - "waiting": "tap" mode, until a player is selected.
  * - "tracing": the active player's path is being drawn.
- * - "arrived": the active player's prize is on show before play continues.
+ * - "arrived": the active player's prize is visible before play continues.
  * - "finished": every prize is revealed.
  * - "replaying": finished, with the active player's path being drawn again.
  */

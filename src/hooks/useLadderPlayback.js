@@ -17,7 +17,7 @@ const getPhaseDurationMs = ({ phase, playerCount }) => {
 /**
  * Drives the playback reducer and returns `[playback, dispatch]`. Phases end on
  * timers, not animation callbacks, so a cancelled animation cannot stall the board.
- * Play pauses while the screen is out of sight.
+ * Play pauses while the screen is hidden.
  */
 export const useLadderPlayback = (result, mode) => {
   const { isMotionReduced } = useSettings();

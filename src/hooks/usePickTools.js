@@ -21,7 +21,7 @@ export const PICK_REVEAL_MS = 450;
 /**
  * The Pick tab's state: the remembered input with its validation, the setup that
  * the list came from, and `run`, the current mode's `useToolResult`. Each mode
- * keeps its result while another is on show.
+ * keeps its result while another is visible.
  */
 export const usePickTools = () => {
   const [input, setInput] = useRememberedInput(

@@ -95,15 +95,19 @@ describe("three results over two days", () => {
     expect(listRowKinds()).toEqual(SEEDED_ROWS);
   });
 
-  it("stay listed under a toast when a deletion fails", async () => {
-    app.connection.failStatementsMatching(/DELETE/);
+  describe("when a deletion fails", () => {
+    beforeEach(async () => {
+      app.connection.failStatementsMatching(/DELETE/);
+      await swipeFirstRow();
+    });
 
-    await swipeFirstRow();
+    it("stay listed", () => {
+      expect(listRowKinds()).toEqual(SEEDED_ROWS);
+    });
 
-    expect([getAlerts(), listRowKinds()]).toEqual([
-      [expect.stringMatching(/^Couldn't save/)],
-      SEEDED_ROWS,
-    ]);
+    it("come with a toast", () => {
+      expect(getAlerts()).toEqual([expect.stringMatching(/^Couldn't save/)]);
+    });
   });
 
   it.each([

@@ -236,7 +236,7 @@ describe("an Order of 200 names", () => {
     expect(getItems()).toEqual(app.getSavedPayloads()[0].picked.slice(0, 10));
   });
 
-  it("unfolds to the whole order", async () => {
+  it("expands to the whole order", async () => {
     await pressButton("Show all 200");
 
     expect(getItems()).toEqual(app.getSavedPayloads()[0].picked);

@@ -10,17 +10,18 @@ import DieFace from "./DieFace";
 
 export const TUMBLE_MS = 600;
 
-const DECOY_INDEXES = [0, 1, 2];
+const INTERIM_FACE_INDEXES = [0, 1, 2];
 const FACE_CHANGE_COUNT = 8;
 /** The share of the animation by which the last die starts after the first. */
 const STAGGER_SHARE = 0.15;
 
 /** One of the fixed faces that flash past. They never depend on the rolled value. */
-const DecoyFace = ({ decoyIndex, progress, ...faceProps }) => {
+const InterimFace = ({ faceIndex, progress, ...faceProps }) => {
   const visibilityStyle = useAnimatedStyle(() => ({
     opacity:
-      Math.floor(progress.get() * FACE_CHANGE_COUNT) % DECOY_INDEXES.length ===
-      decoyIndex
+      Math.floor(progress.get() * FACE_CHANGE_COUNT) %
+        INTERIM_FACE_INDEXES.length ===
+      faceIndex
         ? 0.55
         : 0,
   }));
@@ -57,15 +58,15 @@ const TumblingDie = ({ rollId, sides, size, dieIndex, dieCount }) => {
   return (
     <Animated.View style={tumbleStyle}>
       <DieBody sides={sides} size={size} />
-      {DECOY_INDEXES.map((decoyIndex) => (
-        <DecoyFace
-          key={decoyIndex}
-          decoyIndex={decoyIndex}
+      {INTERIM_FACE_INDEXES.map((faceIndex) => (
+        <InterimFace
+          key={faceIndex}
+          faceIndex={faceIndex}
           progress={progress}
           sides={sides}
           size={size}
           value={
-            ((dieIndex + Math.ceil(sides * 0.3) * (decoyIndex + 1)) % sides) + 1
+            ((dieIndex + Math.ceil(sides * 0.3) * (faceIndex + 1)) % sides) + 1
           }
         />
       ))}

@@ -45,7 +45,7 @@ const MODES = {
 
 /**
  * The result of any Pick mode. The Pick tab also passes `drawNumber`; there a long
- * result starts folded, so that the controls below it stay within reach.
+ * result starts collapsed, so that the controls below it stay within reach.
  */
 const PickResultView = ({
   result,
@@ -58,7 +58,7 @@ const PickResultView = ({
   const { Outcome, itemsField, previewCount, getCaption } = MODES[result.tool];
   const items = result.payload[itemsField];
   const isOnTab = drawNumber !== undefined;
-  const isFolded =
+  const isCollapsed =
     isOnTab && items.length > previewCount && expandedResultId !== result.id;
   const caption = getCaption(result.payload);
 
@@ -75,11 +75,11 @@ const PickResultView = ({
           style={styles.outcome}
         >
           <Outcome
-            items={isFolded ? items.slice(0, previewCount) : items}
+            items={isCollapsed ? items.slice(0, previewCount) : items}
             totalCount={items.length}
             width={width - 2 * SPACING.lg}
           />
-          {isFolded && (
+          {isCollapsed && (
             <AppChip
               variant="hero"
               icon="chevron-down"
