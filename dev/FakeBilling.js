@@ -1,4 +1,5 @@
 import { BillingError } from "../src/services/billing";
+import { createEventEmitter } from "../src/storage/eventEmitter";
 
 const simulateRequest = async ({ delayMs, isOffline }) => {
   if (delayMs > 0) {
@@ -12,7 +13,7 @@ const simulateRequest = async ({ delayMs, isOffline }) => {
 /** An in-memory Billing service for tests and the dev scenarios. */
 export class FakeBilling {
   #options;
-  #listeners = new Set();
+  #purchaseEvents = createEventEmitter();
 
   /**
    * With `requiresRestore`, checkOwnership() answers "none" for an account that
@@ -45,7 +46,7 @@ export class FakeBilling {
     const wasOwned = this.#options.isOwned;
     Object.assign(this.#options, changes);
     if (this.#options.isOwned !== wasOwned) {
-      this.#listeners.forEach((listener) => listener());
+      this.#purchaseEvents.emit();
     }
   }
 
@@ -84,9 +85,6 @@ export class FakeBilling {
   }
 
   subscribeToPurchases(listener) {
-    this.#listeners.add(listener);
-    return () => {
-      this.#listeners.delete(listener);
-    };
+    return this.#purchaseEvents.subscribe(() => listener());
   }
 }

@@ -30,6 +30,9 @@ export const DEFAULT_LADDER_INPUT = {
 export const getPlaceholder = (column, index) =>
   `${LADDER_COLUMNS[column].entryTitle} ${index + 1}`;
 
+export const isUnnamedPlayer = (name, playerIndex) =>
+  name === getPlaceholder("players", playerIndex);
+
 const resolveColumn = (input, column) =>
   input[column].map(
     (text, index) => normalizeName(text) || getPlaceholder(column, index),

@@ -71,11 +71,11 @@ export const describeDuplicates = (names) => {
     : `“${firstName}” and ${formatCount(otherNames.length, "other")} are listed more than once.`;
 };
 
-const findLimitError = (lines, nameCount, { maxCount, noun }) => {
+const findLimitError = (text, nameCount, { maxCount, noun }) => {
   if (nameCount > maxCount) {
     return `That is ${formatCount(nameCount, noun)} and the limit is ${maxCount}. Remove ${formatInteger(nameCount - maxCount)}.`;
   }
-  const longLineIndex = lines.findIndex(isNameTooLong);
+  const longLineIndex = splitLines(text).findIndex(isNameTooLong);
   return longLineIndex === -1
     ? null
     : `Line ${longLineIndex + 1} is over ${MAX_NAME_LENGTH} characters. Shorten it.`;
@@ -94,11 +94,10 @@ export const inspectNameList = (text, limits) => {
       error: `That text is too long. A list holds up to ${formatCount(limits.maxCount, limits.noun)} of ${MAX_NAME_LENGTH} characters each.`,
     };
   }
-  const lines = splitLines(text);
-  const names = lines.filter(Boolean);
+  const names = parseNameList(text);
   return {
     names,
     canSplit: names.length === 1 && splitInlineList(text).length > 1,
-    error: findLimitError(lines, names.length, limits),
+    error: findLimitError(text, names.length, limits),
   };
 };

@@ -1,8 +1,8 @@
 export const NO_BREAK_SPACE = "\u00A0";
 
 /** "1 name", "3 names". */
-export const formatCount = (count, singular, plural = `${singular}s`) =>
-  `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+export const formatCount = (count, noun) =>
+  `${formatInteger(count)} ${noun}${count === 1 ? "" : "s"}`;
 
 /** Groups thousands with commas and uses the typographic minus sign: "−1,000". */
 export const formatInteger = (value) =>

@@ -1,15 +1,11 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { useEffect, useState } from "react";
-import { useServices } from "../context/ServicesContext";
+import { useEffect } from "react";
 import { getTrialRemainingMs } from "../domain/entitlement";
-import { useAppStateChange } from "./useAppStateChange";
+import { useClock } from "./useClock";
 
 /** The current time, re-read on resume and whenever a trial day ends. */
 export const useTrialClock = (entitlement) => {
-  const { getNow } = useServices();
-  const [now, setNow] = useState(getNow);
-
-  useAppStateChange(() => setNow(getNow()));
+  const [now, refreshNow] = useClock();
 
   const remainingMs = getTrialRemainingMs(entitlement, now);
   useEffect(() => {
@@ -17,9 +13,9 @@ export const useTrialClock = (entitlement) => {
       return undefined;
     }
     const msUntilDayEnds = remainingMs % millisecondsInDay || millisecondsInDay;
-    const timeoutId = setTimeout(() => setNow(getNow()), msUntilDayEnds);
+    const timeoutId = setTimeout(refreshNow, msUntilDayEnds);
     return () => clearTimeout(timeoutId);
-  }, [getNow, remainingMs]);
+  }, [refreshNow, remainingMs]);
 
   return now;
 };

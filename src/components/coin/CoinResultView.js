@@ -56,7 +56,7 @@ const CoinResultView = ({
           />
         )}
         {revealedResult && (
-          <ResultText testID="coin-outcome" fontSize={fontSize}>
+          <ResultText fontSize={fontSize}>
             {COIN_FACE_NAMES[result.payload.face]}
           </ResultText>
         )}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../config/layout";
-import AppText from "./AppText";
 import IconTile from "./IconTile";
+import RowText from "./RowText";
 
 /** An icon tile, a title over a description, and `children` at the end. */
 const ListRow = ({
@@ -14,18 +14,12 @@ const ListRow = ({
 }) => (
   <View style={styles.row} {...viewProps}>
     <IconTile icon={icon} />
-    <View style={styles.text}>
-      <AppText variant="bodyStrong" align="left" numberOfLines={numberOfLines}>
-        {title}
-      </AppText>
-      <AppText
-        variant="caption"
-        tone="secondaryText"
-        numberOfLines={numberOfLines}
-      >
-        {description}
-      </AppText>
-    </View>
+    <RowText
+      title={title}
+      description={description}
+      titleLineCount={numberOfLines}
+      descriptionLineCount={numberOfLines}
+    />
     {children}
   </View>
 );
@@ -38,7 +32,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 9,
   },
-  text: { flex: 1 },
 });
 
 export default ListRow;

@@ -1,25 +1,15 @@
 import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, SPACING } from "../../config/layout";
-import AppText from "./AppText";
+import RowText from "./RowText";
 
 /** A title, with an optional description, beside a control. */
 const OptionRow = ({ title, description, descriptionLineCount, children }) => (
   <View style={styles.row}>
-    <View style={styles.text}>
-      <AppText variant="bodyStrong" align="left">
-        {title}
-      </AppText>
-      {description !== undefined && (
-        <AppText
-          variant="caption"
-          tone="secondaryText"
-          align="left"
-          numberOfLines={descriptionLineCount}
-        >
-          {description}
-        </AppText>
-      )}
-    </View>
+    <RowText
+      title={title}
+      description={description}
+      descriptionLineCount={descriptionLineCount}
+    />
     {children}
   </View>
 );
@@ -32,7 +22,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingLeft: SPACING.xs,
   },
-  text: { flex: 1 },
 });
 
 export default OptionRow;

@@ -1,13 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { isSameDay } from "date-fns/isSameDay";
 import { useCallback } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE, SPACING } from "../../config/layout";
 import { TOOL_DISPLAY } from "../../config/tools";
 import { formatDay } from "../../domain/time";
+import { useClock } from "../../hooks/useClock";
 import { useHistoryList } from "../../hooks/useHistoryList";
 import { useResultDeletion } from "../../hooks/useResultDeletion";
-import { useScreenClock } from "../../hooks/useScreenClock";
 import EmptyState from "../common/EmptyState";
 import ErrorState from "../common/ErrorState";
 import LoadingState from "../common/LoadingState";
@@ -43,7 +43,8 @@ const EmptyHistory = ({ tool }) => {
 /** The results of `tool`, or of every tool if null, grouped by day. */
 const HistoryList = ({ tool }) => {
   const navigation = useNavigation();
-  const now = useScreenClock();
+  const [now, refreshNow] = useClock();
+  useFocusEffect(refreshNow);
   const { results, isLoading, hasFailed, loadNextPage, reloadList } =
     useHistoryList(tool);
   const deleteResult = useResultDeletion();

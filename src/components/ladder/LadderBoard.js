@@ -38,7 +38,7 @@ const LadderBoard = ({ payload, playback, width, height, onSelectPlayer }) => {
   );
 
   return (
-    <SurfaceCard testID="ladder-board" style={[styles.card, { height }]}>
+    <SurfaceCard style={[styles.card, { height }]}>
       <View style={{ width: layout.width, height: layout.height }}>
         <LadderLines
           layout={layout}

@@ -1,4 +1,4 @@
-import { getPlaceholder } from "../../domain/ladderInput";
+import { isUnnamedPlayer } from "../../domain/ladderInput";
 import { getInitial } from "../../domain/text";
 import ColorBadge from "../common/ColorBadge";
 
@@ -6,9 +6,7 @@ import ColorBadge from "../common/ColorBadge";
 const PlayerBadge = ({ name, playerIndex, size }) => (
   <ColorBadge
     text={
-      name === getPlaceholder("players", playerIndex)
-        ? playerIndex + 1
-        : getInitial(name)
+      isUnnamedPlayer(name, playerIndex) ? playerIndex + 1 : getInitial(name)
     }
     colorIndex={playerIndex}
     size={size}

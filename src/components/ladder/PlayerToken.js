@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { getPlaceholder } from "../../domain/ladderInput";
+import { describeAssignment } from "../../domain/ladder";
+import { isUnnamedPlayer } from "../../domain/ladderInput";
 import { PLAYER_LABEL_HEIGHT } from "../../domain/ladderLayout";
 import Touchable from "../common/Touchable";
 import BoardLabel from "./BoardLabel";
@@ -23,11 +24,15 @@ const PlayerToken = ({
   const { slotLeft, playerTop } = columns[playerIndex];
   const isAbbreviated =
     slotWidth < MIN_PLACEHOLDER_SLOT_WIDTH &&
-    name === getPlaceholder("players", playerIndex);
+    isUnnamedPlayer(name, playerIndex);
 
   return (
     <Touchable
-      aria-label={prize === null ? `Reveal ${name}` : `${name}: ${prize}`}
+      aria-label={
+        prize === null
+          ? `Reveal ${name}`
+          : describeAssignment({ player: name, prize })
+      }
       accessibilityHint={prize === null ? undefined : "Replays this path"}
       hitSlop={HALO_WIDTH}
       onPress={() => onSelect(playerIndex)}

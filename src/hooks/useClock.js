@@ -1,16 +1,14 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useServices } from "../context/ServicesContext";
 import { useAppStateChange } from "./useAppStateChange";
 
-/** The current time, re-read when the screen gains focus and on resume. */
-export const useScreenClock = () => {
+/** Returns `[now, refreshNow]`. The time is also re-read on resume. */
+export const useClock = () => {
   const { getNow } = useServices();
   const [now, setNow] = useState(getNow);
   const refreshNow = useCallback(() => setNow(getNow()), [getNow]);
 
-  useFocusEffect(refreshNow);
   useAppStateChange(refreshNow);
 
-  return now;
+  return [now, refreshNow];
 };
